@@ -1,0 +1,1 @@
+export { ELEMENTS, ELEMENT_HANJA, getBranchElement, getStemElement, type Element } from './elements';
