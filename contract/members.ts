@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from './common';
+import { TEXT_LENGTHS } from './limits';
+import { createTextSchema, normalizeSingleLineText } from './text';
+
+// Excludes format and private-use characters, the hangul fillers, variation selectors and the blank braille pattern.
+const ONLY_VISIBLE_CHARACTERS = /^[^\p{Cf}\p{Co}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+
+export const nicknameSchema = createTextSchema(TEXT_LENGTHS.nickname, normalizeSingleLineText).regex(
+    ONLY_VISIBLE_CHARACTERS,
+    'must have no invisible characters',
+);
+
+export const memberSchema = z.object({
+    id: idSchema,
+    /** `null` until the member chooses one. */
+    nickname: z.string().nullable(),
+    role: z.enum(['member', 'moderator']),
+    banned: z.boolean(),
+    createdAt: timestampSchema,
+});
+export type Member = z.infer<typeof memberSchema>;
+
+/** `PUT /me/nickname` → `Member`. `GET /me` → `Member`; `DELETE /me` → 204. */
+export const nicknameRequestSchema = z.strictObject({ nickname: nicknameSchema });
+export type NicknameRequest = z.infer<typeof nicknameRequestSchema>;
