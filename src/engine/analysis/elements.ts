@@ -25,3 +25,21 @@ export function getStemElement(stem: Stem): Element {
 export function getBranchElement(branch: Branch): Element {
     return BRANCH_ELEMENTS[branch];
 }
+
+/** Yang or yin. */
+export type Polarity = 'yang' | 'yin';
+
+/** 甲丙戊庚壬 are yang and the other stems yin. */
+export function getStemPolarity(stem: Stem): Polarity {
+    return stem % 2 === 0 ? 'yang' : 'yin';
+}
+
+// Indexed by the number of steps from subject to object in the generating order.
+const ELEMENT_RELATIONS = ['same', 'generates', 'controls', 'controlledBy', 'generatedBy'] as const;
+
+/** Read as "subject <relation> object": wood `generates` fire and is `controlledBy` metal. */
+export type ElementRelation = (typeof ELEMENT_RELATIONS)[number];
+
+export function getElementRelation(subject: Element, object: Element): ElementRelation {
+    return ELEMENT_RELATIONS[(ELEMENTS.indexOf(object) - ELEMENTS.indexOf(subject) + 5) % 5];
+}

@@ -1,1 +1,31 @@
-export { ELEMENTS, ELEMENT_HANJA, getBranchElement, getStemElement, type Element } from './elements';
+// A chart
+export { analysePillars, type PillarAnalysis } from './analysePillars';
+export { listPillars, type ByPosition, type LabelledPillar } from './positions';
+
+// Single concepts, each with the row or working behind it
+export { ELEMENTS, ELEMENT_HANJA, getBranchElement, getStemElement, getStemPolarity } from './elements';
+export type { Element, ElementRelation, Polarity } from './elements';
+export { getHiddenStems, getMainQi, type HiddenStem, type HiddenStemRole } from './hiddenStems';
+export { explainTenGod, getBranchTenGod, getTenGod } from './tenGods';
+export type { StemNature, TenGod, TenGodEvidence } from './tenGods';
+export { getFamilyMembers, type ExtendedKinship, type FamilyMembers, type Kinship } from './kinship';
+export { getLifeStage, getLifeStageRow, getStrengthScore, LIFE_STAGES, type LifeStage } from './lifeStages';
+export { getTwelveStar, getTwelveStarRow, type TwelveStar } from './twelveStars';
+export { getNapeum, getNapeumRow, type Napeum, type NapeumRow } from './napeum';
+export { getVoidBranches, getVoidRow, type VoidRow } from './void';
+
+// Relations
+export { findRelations, findRelationsBetween, type Relation } from './relations/findRelations';
+export { getRelationTable } from './relations/relationRules';
+export type { RelationKind, RelationRule, RelationVariant } from './relations/relationRules';
+
+// General spirit stars
+export { filterStarsByPillar, type StarMatch } from './stars/findStars';
+export { COMMON_STAR_KEYS, getStarRule, STAR_KEYS, type StarKey } from './stars/starRules';
+export type { LabelledSymbol } from './stars/starIndex';
+export type { StarBasis, StarRow, StarRule } from './stars/starNotation';
+export type { ChartSymbol } from './symbols';
+
+// Luck pillars and second charts
+export { readPillar, type PillarReading } from './readPillar';
+export { findLuckInteractions, type LuckInteractions } from './luckInteractions';
