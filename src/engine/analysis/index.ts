@@ -29,3 +29,23 @@ export type { ChartSymbol } from './symbols';
 // Luck pillars and second charts
 export { readPillar, type PillarReading } from './readPillar';
 export { findLuckInteractions, type LuckInteractions } from './luckInteractions';
+export { computeStrengthSeries, type StrengthPoint, type StrengthSeries } from './strengthSeries';
+export { compareCharts, type ChartComparison, type ComparedPosition } from './compareCharts';
+
+// The day pillar
+export { analyseDayPillar, type DayPillarAnalysis, type HiddenStemReading } from './dayPillar';
+export type { CharacterShape } from './characterShapes';
+export { findNobles, type Noble } from './nobles';
+export { computeTangChart } from './tangChart';
+
+// Climate, element distribution and imagery
+export { CLIMATE_SCORE_LIMIT, computeClimate } from './climate';
+export type { Climate, ClimateAxis, ClimateEffect, WarmthBand, WetnessBand } from './climate';
+export { computeElementDistribution, type ElementShare, type ElementSource } from './elementDistribution';
+export { getImagerySetting, type ImagerySetting, type Light, type Season } from './imagery';
+
+// Compass
+export { MOUNTAINS, TRIGRAMS, type Mountain } from './compass/mountains';
+export type { CompassMarker } from './compass/markers';
+export { getNatalMarkers } from './compass/natalMarkers';
+export { getPeriodMarkers } from './compass/periodMarkers';
