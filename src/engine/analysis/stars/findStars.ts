@@ -1,7 +1,7 @@
 import type { PillarPosition, Pillars } from '../../types';
 import { listPillars, type LabelledPillar } from '../positions';
 import { getSymbolIndex, SYMBOLS, type ChartSymbol } from '../symbols';
-import { getRowIndexes, type LabelledSymbol } from './starIndex';
+import { getRowIndexes, type IndexedRow, type LabelledSymbol } from './starIndex';
 import type { StarRule } from './starNotation';
 import { getStarRule, type StarKey } from './starRules';
 
@@ -37,18 +37,21 @@ export function matchRows<Label>(
     const rowIndexes = getRowIndexes(natalPillars);
     const matchesByOrder: StarMatch<Label>[] = [];
     for (const { label, pillar } of candidates) {
-        for (const part of PARTS) {
+        PARTS.forEach((part) => {
             const symbolIndex = getSymbolIndex(pillar, part);
             const hit = { label, symbol: SYMBOLS[symbolIndex] };
-            for (const rowsByTarget of rowIndexes) {
-                for (const { order, key, isCommon, rule, basis, targets } of rowsByTarget[symbolIndex]) {
-                    if (isSearched(rule, label)) {
-                        matchesByOrder[order] ??= { key, isCommon, basis, targets, hits: [] };
-                        matchesByOrder[order].hits.push(hit);
-                    }
+            const addHit = ({ order, key, isCommon, rule, basis, targets }: IndexedRow) => {
+                if (!isSearched(rule, label)) {
+                    return;
                 }
-            }
-        }
+                if (matchesByOrder[order]) {
+                    matchesByOrder[order].hits.push(hit);
+                } else {
+                    matchesByOrder[order] = { key, isCommon, basis, targets, hits: [hit] };
+                }
+            };
+            rowIndexes.forEach((rowsByTarget) => rowsByTarget[symbolIndex]?.forEach(addHit));
+        });
     }
     // The array is sparse, and `filter` skips its holes.
     return matchesByOrder.filter(satisfiesRule);

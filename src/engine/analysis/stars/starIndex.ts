@@ -20,10 +20,10 @@ export interface IndexedRow {
 }
 
 /** For each index into `SYMBOLS`, the rows that look for that symbol. */
-type RowsByTarget = readonly (readonly IndexedRow[])[];
+type RowsByTarget = (IndexedRow[] | undefined)[];
 
 function indexRows(basis: StarBasis | null, basisValue: ChartSymbol | null): RowsByTarget {
-    const rowsByTarget = SYMBOLS.map((): IndexedRow[] => []);
+    const rowsByTarget: RowsByTarget = [];
     const labelledBasis = basis && basisValue && { label: basis.position, symbol: basisValue };
     let starOrder = 0;
     for (const key of STAR_KEYS) {
@@ -32,7 +32,7 @@ function indexRows(basis: StarBasis | null, basisValue: ChartSymbol | null): Row
         rows.forEach(({ targets }, rowIndex) => {
             const isCommon = COMMON_STAR_KEYS.includes(key);
             const row = { order: starOrder + rowIndex, key, isCommon, rule, basis: labelledBasis, targets };
-            targets.forEach((target) => rowsByTarget[parseSymbolIndex(target.hanja)].push(row));
+            targets.forEach((target) => (rowsByTarget[parseSymbolIndex(target.hanja)] ??= []).push(row));
         });
         // A basis selects at most one row; without a basis every row applies.
         starOrder += rule.basis ? 1 : rule.rows.length;
