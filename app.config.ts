@@ -1,0 +1,44 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.gidung';
+const BACKGROUND_COLOR = '#1E1E1E';
+
+const config: ExpoConfig = {
+    name: 'Gidung',
+    slug: 'gidung',
+    scheme: 'gidung',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'dark',
+    backgroundColor: BACKGROUND_COLOR,
+    icon: './assets/icons/icon.png',
+    locales: { ko: { ios: { CFBundleDisplayName: '기둥' }, android: { app_name: '기둥' } } },
+    ios: {
+        bundleIdentifier: APPLICATION_ID,
+        supportsTablet: true,
+        config: { usesNonExemptEncryption: false },
+    },
+    android: {
+        package: APPLICATION_ID,
+        // Charts are stored only on the device, so they stay out of Google's automatic backup.
+        allowBackup: false,
+        adaptiveIcon: {
+            foregroundImage: './assets/icons/adaptive-foreground.png',
+            monochromeImage: './assets/icons/adaptive-foreground.png',
+            backgroundColor: BACKGROUND_COLOR,
+        },
+    },
+    plugins: [
+        'expo-router',
+        ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+        [
+            'expo-splash-screen',
+            { image: './assets/splash/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+        ],
+    ],
+    experiments: { typedRoutes: true },
+};
+
+export default config;
