@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { FontFamilies } from '@/Theme';
+
+export const styles = StyleSheet.create({
+    tile: { alignItems: 'center', justifyContent: 'center', borderWidth: 1 },
+    hanja: { fontFamily: FontFamilies.hanja, includeFontPadding: false },
+    hangul: { fontFamily: FontFamilies.bold, includeFontPadding: false },
+});

@@ -1,0 +1,41 @@
+import { Text, View } from 'react-native';
+import { type CharacterKind, formatCharacter, getCharacterElement } from '@/content/characters';
+import { useSetting } from '@/hooks/useSettings';
+import { ElementColors, Radii } from '@/Theme';
+import { styles } from './Tile.styles';
+
+const GLYPH_TO_TILE_RATIO = 0.6;
+const RADIUS_TO_TILE_RATIO = 0.22;
+
+export interface TileProps {
+    kind: CharacterKind;
+    index: number;
+    /** Side length in points. */
+    size: number;
+}
+
+/** A stem or branch on its element's colour, in the script chosen in Settings. */
+export default function Tile({ kind, index, size }: TileProps) {
+    const script = useSetting('script');
+    const colors = ElementColors[getCharacterElement(kind, index)];
+    const tileStyle = {
+        width: size,
+        height: size,
+        borderRadius: Math.min(Radii.tile, size * RADIUS_TO_TILE_RATIO),
+        borderColor: colors.outline,
+        backgroundColor: colors.tile,
+    };
+    const glyphStyle = {
+        color: colors.onTile,
+        fontSize: Math.round(size * GLYPH_TO_TILE_RATIO),
+        lineHeight: size - 2 * styles.tile.borderWidth,
+    };
+
+    return (
+        <View style={[styles.tile, tileStyle]}>
+            <Text allowFontScaling={false} style={[styles[script], glyphStyle]}>
+                {formatCharacter(kind, index, script)}
+            </Text>
+        </View>
+    );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import Modal, { type ModalProps } from 'react-native-modal';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ControlColorContext } from '@/hooks/useControlColor';
+import { Colors, Durations } from '@/Theme';
+import { styles } from './Overlay.styles';
+
+interface OverlayProps extends Partial<ModalProps> {
+    label: string;
+    onClose: () => void;
+    children: ReactNode;
+}
+
+/** The modal layer shared by `Sheet` and `ConfirmDialog`. The backdrop and Android's back button close it. */
+export default function Overlay({ label, onClose, children, ...modalProps }: OverlayProps) {
+    const { t } = useTranslation();
+    const frame = useSafeAreaFrame();
+
+    return (
+        <Modal
+            aria-label={label}
+            onBackButtonPress={onClose}
+            customBackdrop={
+                <Pressable role="button" aria-label={t('dismiss')} onPress={onClose} style={styles.backdrop} />
+            }
+            deviceWidth={frame.width}
+            deviceHeight={frame.height}
+            animationInTiming={Durations.transition}
+            animationOutTiming={Durations.transition}
+            backdropTransitionInTiming={Durations.transition}
+            backdropTransitionOutTiming={Durations.transition}
+            useNativeDriverForBackdrop
+            statusBarTranslucent
+            {...modalProps}
+        >
+            <ControlColorContext value={Colors.card}>{children}</ControlColorContext>
+        </Modal>
+    );
+}

@@ -1,0 +1,56 @@
+import type { GlossaryCategory, GlossaryEntry, GlossaryKey } from '@/types/glossary';
+import type { Language } from '@/types/settings';
+
+// `require` inside a function defers each file's evaluation until its category is first read.
+const CATEGORY_LOADERS: Record<GlossaryCategory, () => GlossaryEntry[]> = {
+    basics: () => require('@assets/data/glossary/basics.json'),
+    pillar: () => require('@assets/data/glossary/pillar.json'),
+    element: () => require('@assets/data/glossary/element.json'),
+    stem: () => require('@assets/data/glossary/stem.json'),
+    branch: () => require('@assets/data/glossary/branch.json'),
+    tenGod: () => require('@assets/data/glossary/tenGod.json'),
+    kinship: () => require('@assets/data/glossary/kinship.json'),
+    lifeStage: () => require('@assets/data/glossary/lifeStage.json'),
+    twelveStar: () => require('@assets/data/glossary/twelveStar.json'),
+    star: () => require('@assets/data/glossary/star.json'),
+    relation: () => require('@assets/data/glossary/relation.json'),
+    napeum: () => require('@assets/data/glossary/napeum.json'),
+    luck: () => require('@assets/data/glossary/luck.json'),
+    time: () => require('@assets/data/glossary/time.json'),
+    solarTerm: () => require('@assets/data/glossary/solarTerm.json'),
+    monthClimate: () => require('@assets/data/glossary/monthClimate.json'),
+    hourClimate: () => require('@assets/data/glossary/hourClimate.json'),
+    tangStar: () => require('@assets/data/glossary/tangStar.json'),
+    shape: () => require('@assets/data/glossary/shape.json'),
+    trigram: () => require('@assets/data/glossary/trigram.json'),
+    direction: () => require('@assets/data/glossary/direction.json'),
+};
+
+export const GLOSSARY_CATEGORIES = Object.keys(CATEGORY_LOADERS) as GlossaryCategory[];
+
+export function getCategoryEntries(category: GlossaryCategory): GlossaryEntry[] {
+    return CATEGORY_LOADERS[category]();
+}
+
+const entriesByKey = new Map<GlossaryKey, GlossaryEntry>();
+
+export function getGlossaryEntry(key: GlossaryKey): GlossaryEntry {
+    if (!entriesByKey.has(key)) {
+        const category = key.slice(0, key.indexOf('.')) as GlossaryCategory;
+        getCategoryEntries(category).forEach((entry) => entriesByKey.set(entry.key, entry));
+    }
+    const entry = entriesByKey.get(key);
+    if (!entry) {
+        throw new RangeError(`No glossary entry has key "${key}"`);
+    }
+    return entry;
+}
+
+export function getTermTitle(key: GlossaryKey, language: Language): string {
+    return getGlossaryEntry(key).title[language];
+}
+
+export function getTermShortTitle(key: GlossaryKey, language: Language): string {
+    const entry = getGlossaryEntry(key);
+    return (entry.shortTitle ?? entry.title)[language];
+}

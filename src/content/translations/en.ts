@@ -1,0 +1,2 @@
+export { default as common } from '@assets/data/translations/en/common.json';
+export { default as settings } from '@assets/data/translations/en/settings.json';

@@ -1,0 +1,2 @@
+export { default as common } from '@assets/data/translations/ko/common.json';
+export { default as settings } from '@assets/data/translations/ko/settings.json';

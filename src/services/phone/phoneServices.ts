@@ -1,0 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Toast from 'react-native-simple-toast';
+import type { Services } from '../Services';
+
+export const phoneServices: Services = {
+    storage: AsyncStorage,
+    showToast: (message) => Toast.show(message, Toast.LONG),
+};

@@ -1,0 +1,26 @@
+import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { Services } from '@/services/Services';
+import { conceptSlice } from './conceptSlice';
+import { loadSettings, settingsSlice } from './settingsSlice';
+
+const rootReducer = combineSlices(conceptSlice, settingsSlice);
+
+/** Creates the store and starts reading what the device has saved. */
+export function createAppStore(services: Services) {
+    const store = configureStore({
+        reducer: rootReducer,
+        middleware: (getDefaultMiddleware) =>
+            getDefaultMiddleware({
+                thunk: { extraArgument: services },
+                // Both development checks traverse the whole state, which holds thousands of charts, on every action.
+                immutableCheck: false,
+                serializableCheck: false,
+            }),
+    });
+    void store.dispatch(loadSettings());
+    return store;
+}
+
+export type AppState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ReturnType<typeof createAppStore>['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, AppState, Services, UnknownAction>;

@@ -1,0 +1,30 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Concept } from '@/types/concept';
+
+interface ConceptState {
+    isOpen: boolean;
+    /** The last item is the one shown. It outlives `isOpen` so that the sheet keeps its content while closing. */
+    history: Concept[];
+}
+
+const initialState: ConceptState = { isOpen: false, history: [] };
+
+export const conceptSlice = createSlice({
+    name: 'concept',
+    initialState,
+    reducers: {
+        /** Opens the sheet, or navigates within it when it is already open. */
+        openConcept: (state, action: PayloadAction<Concept>) => ({
+            isOpen: true,
+            history: state.isOpen ? [...state.history, action.payload] : [action.payload],
+        }),
+        showPreviousConcept(state) {
+            state.history.pop();
+        },
+        closeConcept(state) {
+            state.isOpen = false;
+        },
+    },
+});
+
+export const { openConcept, showPreviousConcept, closeConcept } = conceptSlice.actions;
