@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '@/components/ui/Screen/Screen';
+import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
+import TopBar from '@/components/ui/TopBar/TopBar';
+import DisplaySettings from '../DisplaySettings/DisplaySettings';
+import NewChartSettings from '../NewChartSettings/NewChartSettings';
+import SchoolSettings from '../SchoolSettings/SchoolSettings';
+
+export default function SettingsScreen() {
+    const { t } = useTranslation();
+
+    return (
+        <Screen hasTabBar>
+            <TopBar title={t('tabs.settings')} />
+            <ScrollBody>
+                <DisplaySettings />
+                <NewChartSettings />
+                <SchoolSettings />
+            </ScrollBody>
+        </Screen>
+    );
+}

@@ -1,0 +1,23 @@
+import { Tabs, useSegments } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import TabBar, { type TabDefinition } from '@/components/ui/TabBar/TabBar';
+
+export default function RootTabLayout() {
+    const { t } = useTranslation();
+    const [group, , detailSegment]: string[] = useSegments();
+    const isDetailScreen = group === '(tabs)' && detailSegment !== undefined;
+    const tabs: TabDefinition[] = [
+        { routeName: 'index', label: t('tabs.charts'), icon: 'albums-outline', activeIcon: 'albums' },
+        { routeName: 'calendar', label: t('tabs.calendar'), icon: 'calendar-outline', activeIcon: 'calendar' },
+        { routeName: 'study', label: t('tabs.study'), icon: 'book-outline', activeIcon: 'book' },
+        { routeName: 'community', label: t('tabs.community'), icon: 'chatbubbles-outline', activeIcon: 'chatbubbles' },
+        { routeName: 'settings', label: t('tabs.settings'), icon: 'settings-outline', activeIcon: 'settings' },
+    ];
+
+    return (
+        <Tabs
+            screenOptions={{ headerShown: false }}
+            tabBar={(tabBarProps) => (isDetailScreen ? null : <TabBar tabs={tabs} {...tabBarProps} />)}
+        />
+    );
+}

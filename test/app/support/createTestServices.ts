@@ -1,0 +1,10 @@
+import type { Services } from '@/services/Services';
+import { createMemoryStorage } from '../../support/createMemoryStorage';
+
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+    return {
+        storage: createMemoryStorage(),
+        showToast: jest.fn(),
+        ...overrides,
+    };
+}
