@@ -73,6 +73,11 @@ describe.each([
     ['a repeated 23:00', '1957-09-21', {}],
     ['a change of meridian', '1961-08-10', {}],
     ['a repeated hour abroad', '2024-11-03', NEW_YORK],
+    [
+        'a standard time set back across an hour boundary',
+        '1945-09-11',
+        { timeZone: 'Asia/Singapore', longitude: 103.85 },
+    ],
     ['the date line', '2023-07-01', APIA],
 ])('every minute agrees with computePillars: %s', (_, date, place) => {
     const settings = RAT_HOUR_RULES.flatMap((ratHourRule) =>

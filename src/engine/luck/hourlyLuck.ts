@@ -10,6 +10,8 @@ import { getZoneHistory, type ZoneHistory } from '../time/zoneHistory';
 // Corrected hours since midnight at which the slots of a day start and end.
 const BOUNDARIES_FROM_23 = [-1, 1, 3, 5, 7, 9, 11, 13, 15, 17, 19, 21, 23];
 const BOUNDARIES_FROM_MIDNIGHT = [0, 1, 3, 5, 7, 9, 11, 13, 15, 17, 19, 21, 23, 24];
+/** More than a day plus the largest offset of corrected time from UTC. */
+const SEARCH_MARGIN_MS = 3 * MS_PER_DAY;
 
 /** An hour pillar and the clock times that it covers. */
 export interface HourlyLuck extends Pillar {
@@ -25,16 +27,42 @@ export interface HourlyLuck extends Pillar {
     endInstant: number;
 }
 
-/** The instant of the first whole wall-clock minute whose corrected time has reached `correctedTime`. */
-function findBoundaryInstant(history: ZoneHistory, correctedTime: number, settings: ClockSettings): number {
-    // Corrected time is within a day of the wall clock, so the search starts at or before the boundary's period.
-    let index = findPeriodIndex(history, correctedTime - MS_PER_DAY);
-    while (correctedTime - getCorrectedOffset(history[index], settings) >= history[index].endInstant) {
-        index++;
+interface Slot {
+    /** Corrected hours since midnight. */
+    startHour: number;
+    startInstant: number;
+    endInstant: number;
+}
+
+function ceilToWallMinute(history: ZoneHistory, instant: number): number {
+    const { utcOffsetMs } = findPeriodAtInstant(history, instant);
+    return Math.ceil((instant + utcOffsetMs) / MS_PER_MINUTE) * MS_PER_MINUTE - utcOffsetMs;
+}
+
+/** Clips the day's slots to each clock period, then rejoins a slot that runs across a clock change. */
+function listSlots(history: ZoneHistory, midnight: number, settings: ClockSettings): Slot[] {
+    const hours = settings.ratHourRule === 'late' ? BOUNDARIES_FROM_23 : BOUNDARIES_FROM_MIDNIGHT;
+    const nearbyPeriods = history.filter(
+        ({ startInstant, endInstant }) =>
+            endInstant > midnight - SEARCH_MARGIN_MS && startInstant < midnight + SEARCH_MARGIN_MS,
+    );
+    const slots: Slot[] = [];
+    for (const period of nearbyPeriods) {
+        const instants = hours
+            .map((hour) => midnight + hour * MS_PER_HOUR - getCorrectedOffset(period, settings))
+            .map((instant) => Math.min(Math.max(instant, period.startInstant), period.endInstant))
+            .map((instant) => ceilToWallMinute(history, instant));
+        hours.slice(0, -1).forEach((startHour, index) => {
+            const [startInstant, endInstant] = instants.slice(index);
+            const previous = slots[slots.length - 1];
+            if (previous?.startHour === startHour && previous.endInstant === startInstant) {
+                previous.endInstant = endInstant;
+            } else if (startInstant < endInstant) {
+                slots.push({ startHour, startInstant, endInstant });
+            }
+        });
     }
-    const period = history[index];
-    const instant = Math.max(correctedTime - getCorrectedOffset(period, settings), period.startInstant);
-    return Math.ceil((instant + period.utcOffsetMs) / MS_PER_MINUTE) * MS_PER_MINUTE - period.utcOffsetMs;
+    return slots;
 }
 
 function isSecondOccurrence(history: ZoneHistory, instant: number): boolean {
@@ -44,24 +72,22 @@ function isSecondOccurrence(history: ZoneHistory, instant: number): boolean {
 
 /**
  * The hours in which `computePillars` gives the day pillar of `date`: twelve from 23:00 the evening before under
- * `late`, otherwise thirteen from midnight, the last being `lateNight`. A slot that the clock skipped is left out.
+ * `late`, otherwise thirteen from midnight, the last being `lateNight`. A change of standard time can skip or
+ * repeat a slot, so `startInstant` is the unique key.
  */
 export function listHourlyLuck(date: CivilDate, settings: ClockSettings): HourlyLuck[] {
     const midnight = toCheckedEpochDay(date.year, date.month, date.day) * MS_PER_DAY;
     const history = getZoneHistory(settings.timeZone);
-    const hours = settings.ratHourRule === 'late' ? BOUNDARIES_FROM_23 : BOUNDARIES_FROM_MIDNIGHT;
-    const correctedTimes = hours.map((hour) => midnight + hour * MS_PER_HOUR);
-    const instants = correctedTimes.map((correctedTime) => findBoundaryInstant(history, correctedTime, settings));
-    return instants
-        .slice(0, -1)
-        .map((startInstant, index) => ({
-            ...getFourPillars(findMonthOrdinal(startInstant), correctedTimes[index], settings.ratHourRule).hour,
-            lateNight: hours[index] === RAT_HOUR_START,
+    return listSlots(history, midnight, settings).map(({ startHour, startInstant, endInstant }) => {
+        const correctedTime = midnight + startHour * MS_PER_HOUR;
+        return {
+            ...getFourPillars(findMonthOrdinal(startInstant), correctedTime, settings.ratHourRule).hour,
+            lateNight: startHour === RAT_HOUR_START,
             start: toLocalDateTime(startInstant, settings.timeZone),
-            end: toLocalDateTime(instants[index + 1], settings.timeZone),
+            end: toLocalDateTime(endInstant, settings.timeZone),
             startsAtSecondOccurrence: isSecondOccurrence(history, startInstant),
             startInstant,
-            endInstant: instants[index + 1],
-        }))
-        .filter(({ startInstant, endInstant }) => startInstant < endInstant);
+            endInstant,
+        };
+    });
 }
