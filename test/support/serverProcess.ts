@@ -1,0 +1,25 @@
+import { findFreePort } from './freePort';
+import { spawnScript } from './scriptProcess';
+
+type ServerEnvironment = { DATABASE_URL: string; SMTP_URL: string } & Record<string, string>;
+
+/**
+ * Starts server/main.ts on loopback and resolves once it listens. `environment` holds any settings of .env.example;
+ * a browser test sets WEB_ORIGINS, and PORT if its bundle has a fixed address.
+ */
+export async function startServerProcess(environment: ServerEnvironment) {
+    const port = environment.PORT ?? String(await findFreePort());
+    const url = `http://localhost:${port}`;
+    const script = spawnScript('server/main.ts', {
+        AUTH_SECRET: 'test secret with at least 32 characters',
+        MAIL_FROM: 'Gidung <no-reply@example.com>',
+        PUBLIC_URL: url,
+        HOST: 'localhost',
+        PORT: port,
+        ...environment,
+    });
+    await script.waitUntilHealthy(url);
+    return { ...script, url };
+}
+
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
