@@ -3,6 +3,8 @@ import { indexedDbStorage } from './indexedDbStorage';
 import { showDomToast } from './showDomToast';
 
 export const browserServices: Services = {
+    // The dev server listens on the port after the preview's.
+    backendUrl: `${location.protocol}//${location.hostname}:${Number(location.port) + 1}`,
     storage: indexedDbStorage,
     showToast: showDomToast,
 };

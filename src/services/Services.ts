@@ -2,6 +2,8 @@ import type { KeyValueStorage } from './storage/KeyValueStorage';
 
 /** The platform capabilities that an entry point passes to `Root`. */
 export interface Services {
+    /** The community server's address; `null` when the build has none. */
+    backendUrl: string | null;
     storage: KeyValueStorage;
     showToast: (message: string) => void;
 }

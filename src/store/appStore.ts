@@ -1,9 +1,10 @@
 import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '@/services/Services';
+import { backendApi } from './backendApi';
 import { conceptSlice } from './conceptSlice';
 import { loadSettings, settingsSlice } from './settingsSlice';
 
-const rootReducer = combineSlices(conceptSlice, settingsSlice);
+const rootReducer = combineSlices(backendApi, conceptSlice, settingsSlice);
 
 /** Creates the store and starts reading what the device has saved. */
 export function createAppStore(services: Services) {
@@ -15,7 +16,7 @@ export function createAppStore(services: Services) {
                 // Both development checks traverse the whole state, which holds thousands of charts, on every action.
                 immutableCheck: false,
                 serializableCheck: false,
-            }),
+            }).concat(backendApi.middleware),
     });
     void store.dispatch(loadSettings());
     return store;

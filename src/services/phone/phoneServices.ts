@@ -3,6 +3,7 @@ import Toast from 'react-native-simple-toast';
 import type { Services } from '../Services';
 
 export const phoneServices: Services = {
+    backendUrl: process.env.EXPO_PUBLIC_BACKEND_URL || null,
     storage: AsyncStorage,
     showToast: (message) => Toast.show(message, Toast.LONG),
 };
