@@ -24,9 +24,11 @@ export const ElementColors = {
     water: { tile: '#101B2E', outline: '#6F8FBF', onTile: '#FFFFFF', text: '#8AB8FF' },
 } as const;
 
+export const RelationColors = { harmony: '#6FCF8B', conflict: '#FF8A94' } as const;
+
 export const Radii = { card: 15, button: 20, tile: 10, input: 7 } as const;
 
-export const FontSizes = { title: 20, subtitle: 15, reading: 15, body: 13, caption: 11 } as const;
+export const FontSizes = { title: 20, subtitle: 15, reading: 15, body: 13, caption: 11, micro: 10 } as const;
 
 /** Each weight is its own family: Android ignores a loaded font when `fontWeight` is also set. */
 export const FontFamilies = {

@@ -1,2 +1,3 @@
+export { default as chart } from '@assets/data/translations/en/chart.json';
 export { default as common } from '@assets/data/translations/en/common.json';
 export { default as settings } from '@assets/data/translations/en/settings.json';

@@ -1,2 +1,3 @@
+export { default as chart } from '@assets/data/translations/ko/chart.json';
 export { default as common } from '@assets/data/translations/ko/common.json';
 export { default as settings } from '@assets/data/translations/ko/settings.json';

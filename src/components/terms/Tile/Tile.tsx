@@ -5,6 +5,7 @@ import { ElementColors, Radii } from '@/Theme';
 import { styles } from './Tile.styles';
 
 const GLYPH_TO_TILE_RATIO = 0.6;
+const CAPTIONED_GLYPH_TO_TILE_RATIO = 0.54;
 const RADIUS_TO_TILE_RATIO = 0.22;
 
 export interface TileProps {
@@ -12,10 +13,12 @@ export interface TileProps {
     index: number;
     /** Side length in points. */
     size: number;
+    /** A word under the glyph, for tiles of 36 points or more. */
+    caption?: string;
 }
 
 /** A stem or branch on its element's colour, in the script chosen in Settings. */
-export default function Tile({ kind, index, size }: TileProps) {
+export default function Tile({ kind, index, size, caption }: TileProps) {
     const script = useSetting('script');
     const colors = ElementColors[getCharacterElement(kind, index)];
     const tileStyle = {
@@ -25,10 +28,11 @@ export default function Tile({ kind, index, size }: TileProps) {
         borderColor: colors.outline,
         backgroundColor: colors.tile,
     };
+    const captionHeight = caption ? styles.caption.lineHeight + styles.caption.marginBottom : 0;
     const glyphStyle = {
         color: colors.onTile,
-        fontSize: Math.round(size * GLYPH_TO_TILE_RATIO),
-        lineHeight: size - 2 * styles.tile.borderWidth,
+        fontSize: Math.round(size * (caption ? CAPTIONED_GLYPH_TO_TILE_RATIO : GLYPH_TO_TILE_RATIO)),
+        lineHeight: size - 2 * styles.tile.borderWidth - captionHeight,
     };
 
     return (
@@ -36,6 +40,11 @@ export default function Tile({ kind, index, size }: TileProps) {
             <Text allowFontScaling={false} style={[styles[script], glyphStyle]}>
                 {formatCharacter(kind, index, script)}
             </Text>
+            {caption !== undefined && (
+                <Text allowFontScaling={false} style={[styles.caption, { color: colors.onTile }]}>
+                    {caption}
+                </Text>
+            )}
         </View>
     );
 }

@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
     reading: { fontFamily: FontFamilies.regular, fontSize: FontSizes.reading, lineHeight: 23 },
     body: { fontFamily: FontFamilies.regular, fontSize: FontSizes.body, lineHeight: 18 },
     caption: { fontFamily: FontFamilies.regular, fontSize: FontSizes.caption, lineHeight: 15 },
+    micro: { fontFamily: FontFamilies.regular, fontSize: FontSizes.micro, lineHeight: 12 },
     primary: { color: Colors.text },
     secondary: { color: Colors.textSecondary },
     accent: { color: Colors.accent },

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import { Colors, Radii, Spacing } from '@/Theme';
+
+export const styles = StyleSheet.create({
+    card: { gap: 0, paddingHorizontal: 3, paddingTop: Spacing.tight, paddingBottom: Spacing.small },
+    toolbar: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        paddingHorizontal: Spacing.gutter,
+    },
+    columns: { flexDirection: 'row' },
+    luckPanel: { position: 'absolute', top: 0, bottom: 0, borderRadius: Radii.tile, backgroundColor: Colors.bar },
+    hourRelations: { paddingHorizontal: Spacing.gutter, paddingVertical: 2 },
+});

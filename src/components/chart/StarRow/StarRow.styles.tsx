@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+import { Spacing } from '@/Theme';
+
+export const styles = StyleSheet.create({
+    row: { flexDirection: 'row' },
+    // The padding centres the heading on the first row of chips.
+    heading: { paddingVertical: 7 },
+    chips: { flex: 1, alignContent: 'center', rowGap: Spacing.small },
+});
