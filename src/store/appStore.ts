@@ -1,10 +1,11 @@
 import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '@/services/Services';
 import { backendApi } from './backendApi';
+import { chartsSlice, loadCharts } from './chartsSlice';
 import { conceptSlice } from './conceptSlice';
 import { loadSettings, settingsSlice } from './settingsSlice';
 
-const rootReducer = combineSlices(backendApi, conceptSlice, settingsSlice);
+const rootReducer = combineSlices(chartsSlice, backendApi, conceptSlice, settingsSlice);
 
 /** Creates the store and starts reading what the device has saved. */
 export function createAppStore(services: Services) {
@@ -19,6 +20,7 @@ export function createAppStore(services: Services) {
             }).concat(backendApi.middleware),
     });
     void store.dispatch(loadSettings());
+    void store.dispatch(loadCharts());
     return store;
 }
 

@@ -1,3 +1,4 @@
 export { default as chart } from '@assets/data/translations/en/chart.json';
 export { default as common } from '@assets/data/translations/en/common.json';
+export { default as library } from '@assets/data/translations/en/library.json';
 export { default as settings } from '@assets/data/translations/en/settings.json';

@@ -1,0 +1,65 @@
+// Pure operations on a list of buckets, newest first. Each `plan…` function returns only the buckets to write.
+
+import { type Bucket, createEmptyBucket, type Identified } from './buckets';
+
+export type BucketList<Item extends Identified> = readonly Bucket<Item>[];
+
+export function findRecord<Item extends Identified>(buckets: BucketList<Item>, id: string): Item | undefined {
+    return buckets.find((bucket) => bucket.records.has(id))?.records.get(id);
+}
+
+export function countRecords(buckets: BucketList<Identified>): number {
+    return buckets.reduce((count, bucket) => count + bucket.records.size, 0);
+}
+
+/** Oldest first. */
+export function listRecords<Item extends Identified>(buckets: BucketList<Item>): Item[] {
+    return [...buckets].reverse().flatMap((bucket) => [...bucket.records.values()]);
+}
+
+/** Fills the newest bucket, then opens new ones. Returns them oldest first. */
+export function planAppend<Item extends Identified>(
+    buckets: BucketList<Item>,
+    newRecords: readonly Item[],
+    capacity: number,
+): Bucket<Item>[] {
+    const changedBuckets: Bucket<Item>[] = [];
+    let bucket = buckets.at(0) ?? createEmptyBucket<Item>(0);
+    let offset = 0;
+    while (offset < newRecords.length) {
+        const freeCount = capacity - bucket.records.size - bucket.unreadableRecords.length;
+        if (bucket.isReadable && freeCount > 0) {
+            const records = new Map(bucket.records);
+            newRecords.slice(offset, offset + freeCount).forEach((record) => records.set(record.id, record));
+            changedBuckets.push({ ...bucket, records });
+            offset += freeCount;
+        }
+        bucket = createEmptyBucket(bucket.index + 1);
+    }
+    return changedBuckets;
+}
+
+/** Replaces the record with the same id where it is, or appends `record`. */
+export function planUpsert<Item extends Identified>(
+    buckets: BucketList<Item>,
+    record: Item,
+    capacity: number,
+): Bucket<Item>[] {
+    const bucket = buckets.find(({ records }) => records.has(record.id));
+    return bucket
+        ? [{ ...bucket, records: new Map(bucket.records).set(record.id, record) }]
+        : planAppend(buckets, [record], capacity);
+}
+
+export function planRemoval<Item extends Identified>(
+    buckets: BucketList<Item>,
+    ids: readonly string[],
+): Bucket<Item>[] {
+    return buckets
+        .filter((bucket) => ids.some((id) => bucket.records.has(id)))
+        .map((bucket) => {
+            const records = new Map(bucket.records);
+            ids.forEach((id) => records.delete(id));
+            return { ...bucket, records };
+        });
+}

@@ -1,0 +1,101 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { type BucketList, countRecords } from '@/services/storage/bucketList';
+import {
+    type Bucket,
+    type BucketFormat,
+    type Identified,
+    listBucketIndexes,
+    readBucket,
+    writeBucket,
+} from '@/services/storage/buckets';
+import type { AppThunk } from './appStore';
+
+/** Enough records to fill a tablet's screen. */
+const FIRST_PAGE_SIZE = 30;
+
+export interface BucketState<Item extends Identified> {
+    /** `partial`: the newest records are available and the rest are still being read. */
+    status: 'loading' | 'partial' | 'loaded' | 'failed';
+    buckets: BucketList<Item>;
+}
+
+/** Immer does not traverse a frozen value, which keeps a reducer's cost independent of the record count. */
+function createState<Item extends Identified>(
+    status: BucketState<Item>['status'],
+    buckets: BucketList<Item>,
+): BucketState<Item> {
+    return { status, buckets: Object.freeze([...buckets]) };
+}
+
+/** Throws unless every bucket has been read: a write planned from part of the list could overwrite the rest. */
+export function getLoadedBuckets<Item extends Identified>({ status, buckets }: BucketState<Item>): BucketList<Item> {
+    if (status !== 'loaded') {
+        throw new Error(`Expected the status "loaded", got "${status}"`);
+    }
+    return buckets;
+}
+
+/**
+ * Mirrors the buckets of `format` in the state. `buildIndex` is called for each bucket as it is read or written,
+ * which spreads the cost of indexing over many short tasks.
+ */
+export function createBucketSlice<Name extends string, Item extends Identified>(
+    name: Name,
+    format: BucketFormat<Item>,
+    buildIndex: (bucket: Bucket<Item>) => unknown = () => {},
+) {
+    const slice = createSlice({
+        name,
+        initialState: createState<Item>('loading', []),
+        reducers: {
+            setState: (_state, action: PayloadAction<BucketState<Item>>) => action.payload,
+            setBucket(state, { payload: bucket }: PayloadAction<Bucket<Item>>) {
+                const { status, buckets } = original<object>(state) as BucketState<Item>;
+                const nextBuckets = [bucket, ...buckets.filter(({ index }) => index !== bucket.index)];
+                return createState(
+                    status,
+                    nextBuckets.sort((first, second) => second.index - first.index),
+                );
+            },
+        },
+    });
+    const { setState, setBucket } = slice.actions;
+
+    function loadBuckets(): AppThunk<Promise<void>> {
+        return async (dispatch, _getState, { storage }) => {
+            const indexes = await listBucketIndexes(storage, format).catch(() => null);
+            if (indexes === null) {
+                dispatch(setState(createState('failed', [])));
+                return;
+            }
+
+            const buckets: Bucket<Item>[] = [];
+            const seenIds = new Set<string>();
+            let isFirstPageShown = false;
+            for (const index of indexes) {
+                if (!isFirstPageShown && countRecords(buckets) >= FIRST_PAGE_SIZE) {
+                    dispatch(setState(createState('partial', buckets)));
+                    isFirstPageShown = true;
+                }
+                // One native read at a time: each returns to the event loop, so the screen stays responsive.
+                const bucket = await readBucket(storage, format, index, seenIds);
+                buildIndex(bucket);
+                buckets.push(bucket);
+            }
+            dispatch(setState(createState('loaded', buckets)));
+        };
+    }
+
+    /** Each bucket enters the state only after its write succeeds. */
+    function commitBuckets(changedBuckets: BucketList<Item>): AppThunk<Promise<void>> {
+        return async (dispatch, _getState, { storage }) => {
+            for (const bucket of changedBuckets) {
+                await writeBucket(storage, format, bucket);
+                buildIndex(bucket);
+                dispatch(setBucket(bucket));
+            }
+        };
+    }
+
+    return { slice, loadBuckets, commitBuckets };
+}
