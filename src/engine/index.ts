@@ -20,6 +20,7 @@ export { InputError, type InputErrorCode } from './inputError';
 
 // Dates, solar terms and clocks.
 export { toSolarDate } from './birth/parseBirth';
+export { getBranchHours } from './calendar/branchHours';
 export { type CivilDate, MAX_YEAR, MIN_YEAR } from './calendar/gregorian';
 export { type LunarDate, toLunar } from './calendar/lunar';
 export { SOLAR_TERMS, type SolarTermId, solarTermInstant } from './calendar/solarTerms';

@@ -1,9 +1,10 @@
 import { STEMS, type Branch, type Stem } from '../sexagenary';
 
-const ROLES = ['residual', 'middle', 'main'] as const;
+/** The roles of hidden stems, in the order in which they govern a month. */
+export const HIDDEN_STEM_ROLES = ['residual', 'middle', 'main'] as const;
 
 /** 餘氣, 中氣 or 正氣. */
-export type HiddenStemRole = (typeof ROLES)[number];
+export type HiddenStemRole = (typeof HIDDEN_STEM_ROLES)[number];
 
 /** A stem stored in a branch, and the number of days out of 30 for which it governs that branch's month. */
 export interface HiddenStem {
@@ -29,7 +30,7 @@ const HIDDEN_STEM_TABLE: Record<string, Partial<Record<HiddenStemRole, [stem: st
 };
 
 const HIDDEN_STEMS: readonly HiddenStem[][] = Object.values(HIDDEN_STEM_TABLE).map((row) =>
-    ROLES.flatMap((role) => {
+    HIDDEN_STEM_ROLES.flatMap((role) => {
         const cell = row[role];
         return cell ? [{ stem: STEMS.indexOf(cell[0]), role, days: cell[1] }] : [];
     }),

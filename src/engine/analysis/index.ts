@@ -5,12 +5,12 @@ export { listPillars, type ByPosition, type LabelledPillar } from './positions';
 // Single concepts, each with the row or working behind it
 export { ELEMENTS, ELEMENT_HANJA, getBranchElement, getStemElement, getStemPolarity } from './elements';
 export type { Element, ElementRelation, Polarity } from './elements';
-export { getHiddenStems, getMainQi, type HiddenStem, type HiddenStemRole } from './hiddenStems';
-export { explainTenGod, getBranchTenGod, getTenGod } from './tenGods';
+export { getHiddenStems, getMainQi, HIDDEN_STEM_ROLES, type HiddenStem, type HiddenStemRole } from './hiddenStems';
+export { explainTenGod, getBranchTenGod, getTenGod, TEN_GODS } from './tenGods';
 export type { StemNature, TenGod, TenGodEvidence } from './tenGods';
 export { getFamilyMembers, type ExtendedKinship, type FamilyMembers, type Kinship } from './kinship';
 export { getLifeStage, getLifeStageRow, getStrengthScore, LIFE_STAGES, type LifeStage } from './lifeStages';
-export { getTwelveStar, getTwelveStarRow, type TwelveStar } from './twelveStars';
+export { getTwelveStar, getTwelveStarRow, TWELVE_STARS, type TwelveStar } from './twelveStars';
 export { getNapeum, getNapeumRow, type Napeum, type NapeumRow } from './napeum';
 export { getVoidBranches, getVoidRow, type VoidRow } from './void';
 

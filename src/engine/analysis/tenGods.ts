@@ -14,6 +14,9 @@ const TEN_GOD_TABLE = {
 /** Glossary id in the `tenGod` category. */
 export type TenGod = (typeof TEN_GOD_TABLE)[ElementRelation]['samePolarity' | 'oppositePolarity'];
 
+/** The ten gods in their customary order, from 比肩 to 正印. */
+export const TEN_GODS: readonly TenGod[] = Object.values(TEN_GOD_TABLE).flatMap((pair) => Object.values(pair));
+
 /** A stem with the two properties that decide a ten god. */
 export interface StemNature {
     readonly stem: Stem;

@@ -1,7 +1,8 @@
 import type { Branch } from '../sexagenary';
 import { parseBranches } from './symbols';
 
-const TWELVE_STARS = [
+/** The twelve spirit stars in cycle order, from 劫殺 to 華蓋殺. */
+export const TWELVE_STARS = [
     'robbery', // 劫殺
     'calamity', // 災殺
     'heaven', // 天殺
