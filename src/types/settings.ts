@@ -15,6 +15,7 @@ export const settingsSchema = z.object({
     trueSolar: z.boolean().catch(false),
     twelveStarBasis: z.enum(TWELVE_STAR_BASES).catch(DEFAULT_CONVENTIONS.twelveStarBasis),
     ageCounting: z.enum(AGE_COUNTINGS).catch(DEFAULT_CONVENTIONS.ageCounting),
+    isLuckBesideChart: z.boolean().catch(false),
     holidayCountry: z
         .string()
         .regex(/^[A-Z]{2}$/)

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
@@ -29,7 +29,7 @@ interface PillarBoardProps {
 }
 
 /** A card with a chart's pillars in columns and the relation lines between them. */
-export default function PillarBoard({ analysis, birth, luck, accessory }: PillarBoardProps) {
+export default memo(function PillarBoard({ analysis, birth, luck, accessory }: PillarBoardProps) {
     const { t } = useTranslation('chart');
     const language = useLanguage();
     const fontScale = useDenseFontScale();
@@ -73,4 +73,4 @@ export default function PillarBoard({ analysis, birth, luck, accessory }: Pillar
             )}
         </Card>
     );
-}
+});

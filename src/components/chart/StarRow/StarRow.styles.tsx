@@ -4,6 +4,6 @@ import { Spacing } from '@/Theme';
 export const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
     // The padding centres the heading on the first row of chips.
-    heading: { paddingVertical: 7 },
+    heading: { paddingVertical: 8 },
     chips: { flex: 1, alignContent: 'center', rowGap: Spacing.small },
 });

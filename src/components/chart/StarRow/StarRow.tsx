@@ -7,12 +7,10 @@ import { getColumnKey } from '@/content/chartColumns';
 import { createStarConcept } from '@/content/concepts';
 import { getTermTitle } from '@/content/glossary';
 import type { StarMatch } from '@/engine';
-import { useDenseFontScale } from '@/hooks/useDenseFontScale';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { ColumnLabel } from '@/types/chartColumn';
+import RowHeading from '../RowHeading/RowHeading';
 import { styles } from './StarRow.styles';
-
-const HEADING_WIDTHS = { en: 56, ko: 36 };
 
 interface StarRowProps {
     label: ColumnLabel;
@@ -23,7 +21,6 @@ interface StarRowProps {
 export default function StarRow({ label, matches, emptyText }: StarRowProps) {
     const { t } = useTranslation('chart');
     const language = useLanguage();
-    const headingWidth = HEADING_WIDTHS[language] * useDenseFontScale();
 
     return (
         <View
@@ -31,9 +28,7 @@ export default function StarRow({ label, matches, emptyText }: StarRowProps) {
             aria-label={t('stars.pillarGroup', { pillar: getTermTitle(getColumnKey(label), language) })}
             style={styles.row}
         >
-            <AppText tone="secondary" isDense style={[styles.heading, { width: headingWidth }]}>
-                {t(`column.${label}`)}
-            </AppText>
+            <RowHeading label={label} style={styles.heading} />
             <ChipGroup style={styles.chips}>
                 {matches.map((match) => (
                     <TermChip key={match.key} concept={createStarConcept(match)} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { computeChart, type ComputedChart, findLuckAt, findMajorLuck } from '@/engine';
 import { CurrentChartContext } from '@/hooks/useCurrentChart';
 import { type LuckSelection, LuckSelectionContext } from '@/hooks/useLuckSelection';
@@ -29,15 +29,20 @@ export default function CurrentChartProvider({ profile, children }: CurrentChart
     if (selection.chart !== chart) {
         setSelection(getInitialSelection(chart));
     }
+    const selectYear = useCallback((year: number) => setSelection((previous) => ({ ...previous, year })), []);
+    const selectMonth = useCallback(
+        (monthIndex: number) => setSelection((previous) => ({ ...previous, monthIndex })),
+        [],
+    );
     const luckSelection = useMemo<LuckSelection>(
         () => ({
             major: findMajorLuck(selection.chart.daewoon, selection.year),
             year: selection.year,
             monthIndex: selection.monthIndex,
-            selectYear: (year) => setSelection((previous) => ({ ...previous, year })),
-            selectMonth: (monthIndex) => setSelection((previous) => ({ ...previous, monthIndex })),
+            selectYear,
+            selectMonth,
         }),
-        [selection],
+        [selection, selectYear, selectMonth],
     );
 
     return (

@@ -1,11 +1,5 @@
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { Durations } from '@/Theme';
 import ListRow from '../ListRow/ListRow';
-import { styles } from './SwitchRow.styles';
-
-const THUMB_TRAVEL = styles.track.width - 2 * styles.track.padding - styles.thumb.width;
-const TIMING = { duration: Durations.transition };
+import SwitchTrack from '../SwitchTrack/SwitchTrack';
 
 interface SwitchRowProps {
     title: string;
@@ -16,10 +10,6 @@ interface SwitchRowProps {
 
 /** The whole row is the switch, so it is one large touch target and one screen reader stop. */
 export default function SwitchRow({ title, description, value, onChange }: SwitchRowProps) {
-    const thumbStyle = useAnimatedStyle(() => ({
-        transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, TIMING) }],
-    }));
-
     return (
         <ListRow
             role="switch"
@@ -29,11 +19,7 @@ export default function SwitchRow({ title, description, value, onChange }: Switc
             title={title}
             description={description}
             onPress={() => onChange(!value)}
-            accessory={
-                <View style={[styles.track, value && styles.activeTrack]}>
-                    <Animated.View style={[styles.thumb, thumbStyle]} />
-                </View>
-            }
+            accessory={<SwitchTrack value={value} />}
         />
     );
 }

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { Colors, Radii, Spacing } from '@/Theme';
+
+export const styles = StyleSheet.create({
+    panel: {
+        marginTop: Spacing.small,
+        paddingHorizontal: Spacing.medium - Spacing.small,
+        paddingTop: Spacing.gutter,
+        paddingBottom: Spacing.tight,
+        borderRadius: Radii.tile,
+        backgroundColor: Colors.bar,
+    },
+});

@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { Spacing } from '@/Theme';
+
+export const styles = StyleSheet.create({
+    row: {
+        paddingHorizontal: Spacing.medium - Spacing.small,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        alignItems: 'center',
+    },
+});

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+    content: { flexGrow: 1, justifyContent: 'flex-end' },
+    cells: { flexDirection: 'row-reverse' },
+});

@@ -1,0 +1,18 @@
+import type { TFunction } from 'i18next';
+import { type Birth, toLunar, toSolarDate } from '@/engine';
+import { formatDate } from './dateFormat';
+
+/** The gender, the birth as it was entered, and its date in the other calendar. */
+export function formatChartSubtitle(birth: Birth, t: TFunction<['chart', 'common']>): string {
+    const solarDate = toSolarDate(birth.birthDate, birth.calendarType);
+    const lunarDate = toLunar(solarDate.year, solarDate.month, solarDate.day);
+    const lunarText = t(lunarDate.leap ? 'subtitle.lunarLeap' : 'subtitle.lunar', { date: formatDate(lunarDate) });
+    const [enteredDate, otherDate] =
+        birth.calendarType === 'solar'
+            ? [birth.birthDate, lunarText]
+            : [lunarText, t('subtitle.solar', { date: formatDate(solarDate) })];
+    const birthParts = birth.birthTime
+        ? [`${enteredDate} ${birth.birthTime}`]
+        : [enteredDate, t('subtitle.hourUnknown')];
+    return [t(`common:gender.${birth.gender}`), ...birthParts, otherDate].join(' · ');
+}
