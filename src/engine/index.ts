@@ -25,6 +25,7 @@ export { type CivilDate, MAX_YEAR, MIN_YEAR } from './calendar/gregorian';
 export { type LunarDate, toLunar } from './calendar/lunar';
 export { SOLAR_TERMS, type SolarTermId, solarTermInstant } from './calendar/solarTerms';
 export { type ClockSettings, DEFAULT_LONGITUDE } from './time/correction';
+export { listTimeZones } from './time/listTimeZones';
 export type { SolarTermEvent } from './time/termEvent';
 export { type CivilDateTime, toLocalDateTime } from './time/wallClock';
 export { type ClockOffset, DEFAULT_TIME_ZONE, isKnownTimeZone, TZDATA_VERSION } from './time/zoneHistory';

@@ -15,6 +15,8 @@ interface ConfirmDialogProps {
     isBusy?: boolean;
     onConfirm: () => void;
     onCancel: () => void;
+    /** Called after the closing animation. */
+    onHidden?: () => void;
 }
 
 export default function ConfirmDialog({
@@ -27,11 +29,19 @@ export default function ConfirmDialog({
     isBusy,
     onConfirm,
     onCancel,
+    onHidden = () => {},
 }: ConfirmDialogProps) {
     const { t } = useTranslation();
 
     return (
-        <Overlay isVisible={isOpen} label={title} onClose={onCancel} animationIn="fadeIn" animationOut="fadeOut">
+        <Overlay
+            isVisible={isOpen}
+            label={title}
+            onClose={onCancel}
+            onModalHide={onHidden}
+            animationIn="fadeIn"
+            animationOut="fadeOut"
+        >
             <View onAccessibilityEscape={onCancel} style={styles.dialog}>
                 <ScrollView contentContainerStyle={styles.text}>
                     <AppText role="heading" variant="title">

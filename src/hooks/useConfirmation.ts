@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+interface Question {
+    title: string;
+    message: string;
+    confirmLabel: string;
+    cancelLabel?: string;
+    isDestructive?: boolean;
+}
+
+interface ConfirmationState {
+    question: Question;
+    /** `null` until the user answers. */
+    answer: boolean | null;
+    resolve: (isConfirmed: boolean) => void;
+}
+
+/**
+ * Asks questions through one `ConfirmDialog`, which takes `dialogProps`. An answer resolves after the dialog has
+ * closed, so that the caller can navigate: iOS must not remove a screen that is still presenting a modal.
+ */
+export function useConfirmation() {
+    const [state, setState] = useState<ConfirmationState | null>(null);
+
+    function requestConfirmation(question: Question): Promise<boolean> {
+        Keyboard.dismiss();
+        return new Promise((resolve) => setState({ question, answer: null, resolve }));
+    }
+
+    const dialogProps = state && {
+        ...state.question,
+        isOpen: state.answer === null,
+        onConfirm: () => setState({ ...state, answer: true }),
+        onCancel: () => setState({ ...state, answer: state.answer ?? false }),
+        onHidden: () => {
+            setState(null);
+            state.resolve(state.answer === true);
+        },
+    };
+
+    return { requestConfirmation, dialogProps };
+}
