@@ -22,6 +22,7 @@ export { InputError, type InputErrorCode } from './inputError';
 export { toSolarDate } from './birth/parseBirth';
 export { getBranchHours } from './calendar/branchHours';
 export { type CivilDate, MAX_YEAR, MIN_YEAR } from './calendar/gregorian';
+export { addMonths, type CivilMonth, isSupportedMonth } from './calendar/civilMonth';
 export { type LunarDate, toLunar } from './calendar/lunar';
 export { SOLAR_TERMS, type SolarTermId, solarTermInstant } from './calendar/solarTerms';
 export { type ClockSettings, DEFAULT_LONGITUDE } from './time/correction';
@@ -58,3 +59,13 @@ export { computePillarsAt, type MomentPillars } from './time/moment';
 
 // A chart from eight characters.
 export { type HourPillarOption, listHourPillarOptions, listMonthPillarOptions } from './calendar/pillarOptions';
+export {
+    getSplitOnlyHour,
+    hasSplitOnlyHour,
+    listPillarsOfStem,
+    parsePillars,
+    type PillarsError,
+    replaceDayPillar,
+    replaceStem,
+    replaceYearPillar,
+} from './calendar/eightCharacters';
