@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Durations } from '@/Theme';
 import AppText from '../AppText/AppText';
 import Card from '../Card/Card';
@@ -14,7 +15,7 @@ interface DisclosureProps {
     title: string;
     /** Set inside another card, to drop this one's own padding. */
     isNested?: boolean;
-    /** Mounted only while expanded. */
+    /** Mounted only while expanded or collapsing. */
     children: ReactNode;
 }
 
@@ -22,7 +23,14 @@ interface DisclosureProps {
 export default function Disclosure({ title, isNested, children }: DisclosureProps) {
     const [isExpanded, setIsExpanded] = useState(false);
     const [contentHeight, setContentHeight] = useState(0);
-    const viewportStyle = useAnimatedStyle(() => ({ height: withTiming(isExpanded ? contentHeight : 0, TIMING) }));
+    const viewportStyle = useAnimatedStyle(() => ({
+        height: withTiming(isExpanded ? contentHeight : 0, TIMING, (isFinished) => {
+            // Unmounts the content once it is out of sight.
+            if (isFinished && !isExpanded) {
+                scheduleOnRN(setContentHeight, 0);
+            }
+        }),
+    }));
     const chevronStyle = useAnimatedStyle(() => ({
         transform: [{ rotate: withTiming(isExpanded ? '180deg' : '0deg', TIMING) }],
     }));
@@ -38,7 +46,7 @@ export default function Disclosure({ title, isNested, children }: DisclosureProp
                 </Animated.View>
             </Touchable>
             <Animated.View style={[styles.viewport, viewportStyle]}>
-                {isExpanded && (
+                {(isExpanded || contentHeight > 0) && (
                     <View
                         onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
                         style={styles.content}
