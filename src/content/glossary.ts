@@ -54,3 +54,19 @@ export function getTermShortTitle(key: GlossaryKey, language: Language): string 
     const entry = getGlossaryEntry(key);
     return (entry.shortTitle ?? entry.title)[language];
 }
+
+/** The hanja and the name in the language that is not `language`: "天乙貴人 · 천을귀인". */
+export function formatOtherNames({ hanja, title }: Pick<GlossaryEntry, 'hanja' | 'title'>, language: Language): string {
+    return `${hanja} · ${title[language === 'en' ? 'ko' : 'en']}`;
+}
+
+// A lower-case alias is a romanization, kept for search only. Korean readers need no Latin alias.
+const SEARCH_ONLY_ALIAS_PATTERNS = { en: /^[a-z]/, ko: /^[A-Za-z]/ };
+
+/** The aliases that add something to the names already in the entry's heading. */
+export function listDisplayedAliases({ aliases = [], hanja, title }: GlossaryEntry, language: Language): string[] {
+    const names = [hanja, title.en, title.ko];
+    return aliases.filter(
+        (alias) => !SEARCH_ONLY_ALIAS_PATTERNS[language].test(alias) && !names.some((name) => name.includes(alias)),
+    );
+}

@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import TermChip from '@/components/terms/TermChip/TermChip';
-import AppText from '@/components/ui/AppText/AppText';
-import ChipGroup from '@/components/ui/ChipGroup/ChipGroup';
 import Sheet from '@/components/ui/Sheet/Sheet';
-import SheetBody from '@/components/ui/SheetBody/SheetBody';
-import { getGlossaryEntry } from '@/content/glossary';
+import { formatOtherNames, getGlossaryEntry } from '@/content/glossary';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useLanguage } from '@/hooks/useLanguage';
 import { closeConcept, showPreviousConcept } from '@/store/conceptSlice';
+import ConceptBody from '../ConceptBody/ConceptBody';
 
 export default function ConceptSheet() {
-    const { t } = useTranslation();
+    const { t } = useTranslation('concept');
     const language = useLanguage();
     const dispatch = useAppDispatch();
     const { isOpen, history } = useAppSelector((state) => state.concept);
@@ -24,19 +21,12 @@ export default function ConceptSheet() {
         <Sheet
             isOpen={isOpen}
             title={entry.title[language]}
-            subtitle={entry.hanja}
+            subtitle={`${formatOtherNames(entry, language)} · ${t(`category.${entry.category}`)}`}
             onClose={() => dispatch(closeConcept())}
             onBack={history.length > 1 ? () => dispatch(showPreviousConcept()) : undefined}
         >
-            <SheetBody key={history.length}>
-                <AppText variant="reading">{entry.body[language]}</AppText>
-                <ChipGroup>
-                    <AppText tone="secondary">{t('seeAlso')}</AppText>
-                    {entry.related.map((key) => (
-                        <TermChip key={key} concept={{ key }} />
-                    ))}
-                </ChipGroup>
-            </SheetBody>
+            {/* The key resets the scroll position and the accordions for each term. */}
+            <ConceptBody key={`${history.length}:${concept.key}`} concept={concept} />
         </Sheet>
     );
 }
