@@ -46,6 +46,7 @@ export const Sizes = {
     denseTouchTarget: 24,
     icon: 24,
     smallIcon: 18,
+    rowTile: 36,
     maxContentWidth: 640,
 } as const;
 
