@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import AboutSettings from '@/components/about/AboutSettings/AboutSettings';
 import Screen from '@/components/ui/Screen/Screen';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import TopBar from '@/components/ui/TopBar/TopBar';
@@ -16,6 +17,7 @@ export default function SettingsScreen() {
                 <DisplaySettings />
                 <NewChartSettings />
                 <SchoolSettings />
+                <AboutSettings />
             </ScrollBody>
         </Screen>
     );
