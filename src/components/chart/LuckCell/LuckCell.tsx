@@ -13,7 +13,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import CellText from '../CellText/CellText';
 import { styles } from './LuckCell.styles';
 
-const TILE_SIZE = 28;
+const TILE_SIZE = 26;
 
 interface LuckCellProps {
     item: LuckItem;

@@ -5,6 +5,7 @@ const FOOTER_HEIGHT = 34;
 
 export const styles = StyleSheet.create({
     dock: {
+        gap: 2,
         paddingTop: Spacing.small,
         paddingHorizontal: Spacing.medium,
         borderTopWidth: StyleSheet.hairlineWidth,

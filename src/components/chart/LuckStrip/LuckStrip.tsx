@@ -8,7 +8,7 @@ import type { LuckStripState } from '@/hooks/useLuckStrips';
 import LuckCell from '../LuckCell/LuckCell';
 import { styles } from './LuckStrip.styles';
 
-const CELL_WIDTH = 54;
+const CELL_WIDTH = 56;
 
 interface LuckStripProps extends LuckStripState {
     isCompact?: boolean;

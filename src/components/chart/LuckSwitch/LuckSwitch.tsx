@@ -18,7 +18,7 @@ export default function LuckSwitch() {
             role="switch"
             aria-label={t('luck.beside')}
             aria-checked={isOn}
-            hitSlop={Spacing.small}
+            hitSlop={Spacing.gutter}
             onPress={() => saveSettings({ isLuckBesideChart: !isOn })}
             style={styles.control}
         >

@@ -1,7 +1,7 @@
 import { Sizes } from '@/Theme';
 import type { Language } from '@/types/settings';
 
-const MAX_TILE_SIZE = 54;
+const MAX_TILE_SIZE = 50;
 /** Room around a tile for the ring that marks the day stem or a void branch. */
 const TILE_RING_SPACE = 6;
 const MIN_REGULAR_WIDTH = 64;

@@ -5,7 +5,7 @@ import { useDenseFontScale } from '@/hooks/useDenseFontScale';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { ColumnLabel } from '@/types/chartColumn';
 
-const WIDTHS = { en: 46, ko: 30 };
+const WIDTHS = { en: 48, ko: 30 };
 
 interface RowHeadingProps {
     label: ColumnLabel;
@@ -15,10 +15,10 @@ interface RowHeadingProps {
 /** A pillar's name at the start of a row, at a fixed width so that the rows align. */
 export default function RowHeading({ label, style }: RowHeadingProps) {
     const { t } = useTranslation('chart');
-    const width = WIDTHS[useLanguage()] * useDenseFontScale();
+    const minWidth = WIDTHS[useLanguage()] * useDenseFontScale();
 
     return (
-        <AppText variant="caption" tone="secondary" isDense style={[{ width }, style]}>
+        <AppText variant="caption" tone="secondary" isDense style={[{ minWidth }, style]}>
             {t(`column.${label}`)}
         </AppText>
     );
