@@ -1,8 +1,20 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.gidung';
 const BACKGROUND_COLOR = '#1E1E1E';
+
+/** AsyncStorage caps its Android database at 6 MB by default. A library at its limits needs about 50 MB. */
+const withStorageSize: ConfigPlugin = (expoConfig) =>
+    withGradleProperties(expoConfig, (gradleConfig) => {
+        AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+            gradleConfig.modResults,
+            'AsyncStorage_db_size_in_MB',
+            '150',
+        );
+        return gradleConfig;
+    });
 
 const config: ExpoConfig = {
     name: 'Gidung',
@@ -18,6 +30,8 @@ const config: ExpoConfig = {
     ios: {
         bundleIdentifier: APPLICATION_ID,
         supportsTablet: true,
+        // Keeps the charts out of iCloud backups.
+        infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
         config: { usesNonExemptEncryption: false },
     },
     android: {
@@ -41,4 +55,4 @@ const config: ExpoConfig = {
     experiments: { typedRoutes: true },
 };
 
-export default config;
+export default withStorageSize(config);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 interface Question {
@@ -23,10 +23,10 @@ interface ConfirmationState {
 export function useConfirmation() {
     const [state, setState] = useState<ConfirmationState | null>(null);
 
-    function requestConfirmation(question: Question): Promise<boolean> {
+    const requestConfirmation = useCallback((question: Question): Promise<boolean> => {
         Keyboard.dismiss();
         return new Promise((resolve) => setState({ question, answer: null, resolve }));
-    }
+    }, []);
 
     const dialogProps = state && {
         ...state.question,

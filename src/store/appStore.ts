@@ -3,9 +3,10 @@ import type { Services } from '@/services/Services';
 import { backendApi } from './backendApi';
 import { chartsSlice, loadCharts } from './chartsSlice';
 import { conceptSlice } from './conceptSlice';
+import { notesSlice } from './notesSlice';
 import { loadSettings, settingsSlice } from './settingsSlice';
 
-const rootReducer = combineSlices(chartsSlice, backendApi, conceptSlice, settingsSlice);
+const rootReducer = combineSlices(chartsSlice, backendApi, conceptSlice, notesSlice, settingsSlice);
 
 /** Creates the store and starts reading what the device has saved. */
 export function createAppStore(services: Services) {

@@ -42,24 +42,24 @@ export function getLoadedBuckets<Item extends Identified>({ status, buckets }: B
 export function createBucketSlice<Name extends string, Item extends Identified>(
     name: Name,
     format: BucketFormat<Item>,
-    buildIndex: (bucket: Bucket<Item>) => unknown = () => {},
+    buildIndex: (bucket: Bucket<Item>) => unknown,
 ) {
     const slice = createSlice({
         name,
         initialState: createState<Item>('loading', []),
         reducers: {
             setState: (_state, action: PayloadAction<BucketState<Item>>) => action.payload,
-            setBucket(state, { payload: bucket }: PayloadAction<Bucket<Item>>) {
+            upsertBuckets(state, { payload: changedBuckets }: PayloadAction<BucketList<Item>>) {
                 const { status, buckets } = original<object>(state) as BucketState<Item>;
-                const nextBuckets = [bucket, ...buckets.filter(({ index }) => index !== bucket.index)];
+                const bucketByIndex = new Map([...buckets, ...changedBuckets].map((bucket) => [bucket.index, bucket]));
                 return createState(
                     status,
-                    nextBuckets.sort((first, second) => second.index - first.index),
+                    [...bucketByIndex.values()].sort((first, second) => second.index - first.index),
                 );
             },
         },
     });
-    const { setState, setBucket } = slice.actions;
+    const { setState, upsertBuckets } = slice.actions;
 
     function loadBuckets(): AppThunk<Promise<void>> {
         return async (dispatch, _getState, { storage }) => {
@@ -86,13 +86,21 @@ export function createBucketSlice<Name extends string, Item extends Identified>(
         };
     }
 
-    /** Each bucket enters the state only after its write succeeds. */
-    function commitBuckets(changedBuckets: BucketList<Item>): AppThunk<Promise<void>> {
+    /** Rejects at the first failed write. Only the buckets that were written enter the state. */
+    function commitBuckets(changedBuckets: BucketList<Item>, onBucketWritten?: () => void): AppThunk<Promise<void>> {
         return async (dispatch, _getState, { storage }) => {
-            for (const bucket of changedBuckets) {
-                await writeBucket(storage, format, bucket);
-                buildIndex(bucket);
-                dispatch(setBucket(bucket));
+            const writtenBuckets: Bucket<Item>[] = [];
+            try {
+                for (const bucket of changedBuckets) {
+                    await writeBucket(storage, format, bucket);
+                    writtenBuckets.push(bucket);
+                    buildIndex(bucket);
+                    onBucketWritten?.();
+                }
+            } finally {
+                if (writtenBuckets.length > 0) {
+                    dispatch(upsertBuckets(writtenBuckets));
+                }
             }
         };
     }

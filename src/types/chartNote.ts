@@ -1,5 +1,6 @@
-import { createTextSchema, normalizeMultilineText } from '@contract/text';
+import { normalizeMultilineText } from '@contract/text';
 import { z } from 'zod';
+import { createSavedTextSchema } from './savedText';
 
 export const NOTE_LENGTH = { min: 1, max: 2000 };
 
@@ -16,7 +17,7 @@ export const storedChartNoteSchema = z.object({
 
 /** Checks and normalises a note on write. */
 export const chartNoteSchema = storedChartNoteSchema.extend({
-    text: createTextSchema(NOTE_LENGTH, normalizeMultilineText),
+    text: createSavedTextSchema(NOTE_LENGTH, normalizeMultilineText),
 });
 
 export type ChartNote = z.infer<typeof storedChartNoteSchema>;

@@ -1,12 +1,13 @@
-import { createTextSchema, normalizeSingleLineText } from '@contract/text';
+import { normalizeSingleLineText } from '@contract/text';
 import { z } from 'zod';
 import { CALENDAR_TYPES, GENDERS, RAT_HOUR_RULES, validateBirth } from '@/engine';
+import { createSavedTextSchema } from './savedText';
 
 export const NAME_LENGTH = { min: 1, max: 30 };
 export const GROUP_LENGTH = { min: 1, max: 20 };
 
-export const chartNameSchema = createTextSchema(NAME_LENGTH, normalizeSingleLineText);
-export const groupSchema = createTextSchema(GROUP_LENGTH, normalizeSingleLineText);
+export const chartNameSchema = createSavedTextSchema(NAME_LENGTH, normalizeSingleLineText);
+export const groupSchema = createSavedTextSchema(GROUP_LENGTH, normalizeSingleLineText);
 
 /** Checks a record on read. It skips the text normalisation, which is slow and was applied on write. */
 export const storedChartProfileSchema = z

@@ -4,7 +4,7 @@ import TextField, { type TextFieldProps } from '@/components/ui/TextField/TextFi
 import type { ChartFormValues } from '@/services/chartForm/chartFormValues';
 
 // Both keypads have digits, "-", "." and a return key. iOS's own numeric keypad has no "-" and no return key.
-const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+export const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface NumericFieldProps extends TextFieldProps {
     name: 'birthDate' | 'birthTime' | 'longitude';

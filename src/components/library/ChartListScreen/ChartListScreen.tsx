@@ -1,32 +1,47 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import Button from '@/components/ui/Button/Button';
-import ListRow from '@/components/ui/ListRow/ListRow';
+import EmptyState from '@/components/ui/EmptyState/EmptyState';
+import LoadingState from '@/components/ui/LoadingState/LoadingState';
 import Screen from '@/components/ui/Screen/Screen';
+import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import TopBar from '@/components/ui/TopBar/TopBar';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { listRecords } from '@/services/storage/bucketList';
+import { countRecords, hasUnreadableData } from '@/services/storage/bucketList';
+import ChartBrowser from '../ChartBrowser/ChartBrowser';
+import FloatingButton from '../FloatingButton/FloatingButton';
+import LoadFailure from '../LoadFailure/LoadFailure';
+import UnreadableDataBanner from '../UnreadableDataBanner/UnreadableDataBanner';
 
 export default function ChartListScreen() {
     const { t } = useTranslation(['library', 'common']);
     const router = useRouter();
-    const buckets = useAppSelector((state) => state.charts.buckets);
+    const { status, buckets } = useAppSelector((state) => state.charts);
+    const handleNewChart = () => router.navigate('/new');
 
+    if (countRecords(buckets) > 0) {
+        return (
+            <Screen hasTabBar>
+                <ChartBrowser />
+                <FloatingButton label={t('newChart')} onPress={handleNewChart} />
+            </Screen>
+        );
+    }
+
+    const emptyKey = buckets.some(hasUnreadableData) ? 'noneReadable' : 'empty';
     return (
         <Screen hasTabBar>
             <TopBar title={t('common:tabs.charts')} />
-            <FlatList
-                data={listRecords(buckets).reverse()}
-                renderItem={({ item }) => (
-                    <ListRow
-                        title={item.name}
-                        description={item.birthDate}
-                        onPress={() => router.push(`/chart/${item.id}`)}
-                    />
+            <UnreadableDataBanner />
+            <ScrollBody>
+                {status === 'loading' && <LoadingState />}
+                {status === 'failed' && <LoadFailure />}
+                {status === 'loaded' && (
+                    <EmptyState icon="albums-outline" title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)}>
+                        <Button label={t('newChart')} icon="add" onPress={handleNewChart} />
+                    </EmptyState>
                 )}
-            />
-            <Button label={t('newChart')} icon="add" onPress={() => router.push('/new')} />
+            </ScrollBody>
         </Screen>
     );
 }

@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import NotFoundScreen from '@/components/shell/NotFoundScreen/NotFoundScreen';
-import LoadingState from '@/components/ui/LoadingState/LoadingState';
-import Screen from '@/components/ui/Screen/Screen';
-import TopBar from '@/components/ui/TopBar/TopBar';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useChartProfile } from '@/hooks/useChartProfile';
-import { useGoBack } from '@/hooks/useGoBack';
 import type { ChartProfile } from '@/types/chartProfile';
-import LoadFailure from '../LoadFailure/LoadFailure';
+import PendingScreen from '../PendingScreen/PendingScreen';
 
 interface SavedChartGateProps {
     id: string;
@@ -17,28 +12,12 @@ interface SavedChartGateProps {
 
 /** Renders the screen of a saved chart, or else a whole loading, read error or not found screen. */
 export default function SavedChartGate({ id, children }: SavedChartGateProps) {
-    const { t } = useTranslation();
-    const goBack = useGoBack();
     const profile = useChartProfile(id);
+    // Once the chart is found, the end of loading must not re-render its screen.
     const status = useAppSelector((state) => (profile ? 'loaded' : state.charts.status));
 
-    if (profile) {
-        return children(profile);
+    if (status !== 'loaded') {
+        return <PendingScreen hasFailed={status === 'failed'} />;
     }
-    if (status === 'loaded') {
-        return <NotFoundScreen subject="chart" />;
-    }
-    if (status === 'failed') {
-        return (
-            <Screen>
-                <TopBar title={t('tabs.charts')} onBack={goBack} />
-                <LoadFailure />
-            </Screen>
-        );
-    }
-    return (
-        <Screen>
-            <LoadingState />
-        </Screen>
-    );
+    return profile ? children(profile) : <NotFoundScreen subject="chart" />;
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import AboutSettings from '@/components/about/AboutSettings/AboutSettings';
+import BackupSettings from '@/components/backup/BackupSettings/BackupSettings';
 import Screen from '@/components/ui/Screen/Screen';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import TopBar from '@/components/ui/TopBar/TopBar';
@@ -17,6 +18,7 @@ export default function SettingsScreen() {
                 <DisplaySettings />
                 <NewChartSettings />
                 <SchoolSettings />
+                <BackupSettings />
                 <AboutSettings />
             </ScrollBody>
         </Screen>

@@ -1,0 +1,62 @@
+import { useCallback, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ConfirmDialog from '@/components/ui/ConfirmDialog/ConfirmDialog';
+import { type ChartAction, useChartActions } from '@/hooks/useChartActions';
+import type { ChartCriteria } from '@/hooks/useChartResults';
+import type { ChartProfile } from '@/types/chartProfile';
+import ChartMenu from '../ChartMenu/ChartMenu';
+import ChartResultList from '../ChartResultList/ChartResultList';
+import ChartRow from '../ChartRow/ChartRow';
+import { styles as floatingButtonStyles } from '../FloatingButton/FloatingButton.styles';
+
+interface ChartListProps {
+    criteria: ChartCriteria;
+}
+
+/** The swipeable rows, with the menu and the confirmation that they open. */
+export default function ChartList({ criteria }: ChartListProps) {
+    const { runAction, dialogProps } = useChartActions();
+    const [menuProfile, setMenuProfile] = useState<ChartProfile | null>(null);
+    const swipedRow = useRef<SwipeableMethods>(null);
+
+    const handleSwipeStart = useCallback((row: SwipeableMethods | null) => {
+        if (swipedRow.current !== row) {
+            swipedRow.current?.close();
+            swipedRow.current = row;
+        }
+    }, []);
+
+    const handleOpenMenu = useCallback((profile: ChartProfile) => {
+        Keyboard.dismiss();
+        setMenuProfile(profile);
+    }, []);
+
+    function handleMenuHidden(profile: ChartProfile, action: ChartAction | null) {
+        setMenuProfile(null);
+        if (action) {
+            runAction(action, profile);
+        }
+    }
+
+    return (
+        <>
+            <ChartResultList
+                criteria={criteria}
+                contentStyle={floatingButtonStyles.clearance}
+                renderResult={(result) => (
+                    <ChartRow
+                        {...result}
+                        onAction={runAction}
+                        onOpenMenu={handleOpenMenu}
+                        onSwipeStart={handleSwipeStart}
+                    />
+                )}
+            />
+            {menuProfile && (
+                <ChartMenu profile={menuProfile} onHidden={(action) => handleMenuHidden(menuProfile, action)} />
+            )}
+            {dialogProps && <ConfirmDialog {...dialogProps} />}
+        </>
+    );
+}

@@ -1,0 +1,41 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import SearchField from '@/components/ui/SearchField/SearchField';
+import Touchable from '@/components/ui/Touchable/Touchable';
+import type { ChartCriteria } from '@/hooks/useChartResults';
+import type { ChartProfile } from '@/types/chartProfile';
+import ChartResultList from '../ChartResultList/ChartResultList';
+import ChartSummary from '../ChartSummary/ChartSummary';
+import { styles } from './ChartPicker.styles';
+
+interface ChartPickerProps {
+    excludedId?: string;
+    onSelect: (profile: ChartProfile) => void;
+}
+
+/** A searchable list of the saved charts, which fills a `Screen` or a full-height `Sheet`. */
+export default function ChartPicker({ excludedId, onSelect }: ChartPickerProps) {
+    const { t } = useTranslation('library');
+    const [query, setQuery] = useState('');
+    const criteria = useMemo<ChartCriteria>(
+        () => ({ query, sort: 'recent', isIncluded: ({ id }) => id !== excludedId }),
+        [query, excludedId],
+    );
+
+    return (
+        <>
+            <View style={styles.search}>
+                <SearchField query={query} onChangeQuery={setQuery} placeholder={t('searchPlaceholder')} />
+            </View>
+            <ChartResultList
+                criteria={criteria}
+                renderResult={(result) => (
+                    <Touchable onPress={() => onSelect(result.entry.profile)} style={styles.row}>
+                        <ChartSummary {...result} />
+                    </Touchable>
+                )}
+            />
+        </>
+    );
+}

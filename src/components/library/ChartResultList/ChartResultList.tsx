@@ -1,0 +1,52 @@
+import { type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Keyboard, type StyleProp, type ViewStyle } from 'react-native';
+import EmptyState from '@/components/ui/EmptyState/EmptyState';
+import LoadingState from '@/components/ui/LoadingState/LoadingState';
+import { styles } from '@/components/ui/ScrollBody/ScrollBody.styles';
+import { type ChartCriteria, type ChartResult, useChartResults } from '@/hooks/useChartResults';
+
+/** In screens. The default of 21 keeps over two hundred swipeable rows mounted. */
+const WINDOW_SIZE = 5;
+
+interface ChartResultListProps {
+    /** Must be memoised: a new object scrolls to the top. */
+    criteria: ChartCriteria;
+    renderResult: (result: ChartResult) => ReactElement;
+    contentStyle?: StyleProp<ViewStyle>;
+}
+
+export default function ChartResultList({ criteria, renderResult, contentStyle }: ChartResultListProps) {
+    const { t } = useTranslation('library');
+    const listRef = useRef<FlatList<ChartResult>>(null);
+    // The search field shows a keystroke before the rows are rendered for it.
+    const deferredCriteria = useDeferredValue(criteria);
+    const { results, loadNextPage, isLoading } = useChartResults(deferredCriteria);
+
+    useEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [deferredCriteria]);
+
+    return (
+        <FlatList
+            ref={listRef}
+            data={results}
+            keyExtractor={({ entry }) => entry.profile.id}
+            renderItem={({ item }) => renderResult(item)}
+            onEndReached={loadNextPage}
+            onEndReachedThreshold={1}
+            windowSize={WINDOW_SIZE}
+            keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={Keyboard.dismiss}
+            contentContainerStyle={[styles.content, contentStyle]}
+            ListEmptyComponent={
+                isLoading ? (
+                    <LoadingState />
+                ) : (
+                    <EmptyState icon="search-outline" title={t('noResults.title')} message={t('noResults.message')} />
+                )
+            }
+            ListFooterComponent={isLoading && results.length > 0 ? <LoadingState /> : null}
+        />
+    );
+}

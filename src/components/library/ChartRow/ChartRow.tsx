@@ -1,0 +1,90 @@
+import { memo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import AppText from '@/components/ui/AppText/AppText';
+import Icon from '@/components/ui/Icon/Icon';
+import type { ChartAction } from '@/hooks/useChartActions';
+import type { ChartResult } from '@/hooks/useChartResults';
+import { Colors, Sizes } from '@/Theme';
+import type { ChartProfile } from '@/types/chartProfile';
+import ChartSummary from '../ChartSummary/ChartSummary';
+import RowButton from '../RowButton/RowButton';
+import { styles } from './ChartRow.styles';
+
+const SWIPE_ACTIONS = [
+    { action: 'edit', icon: 'create-outline', color: Colors.text },
+    { action: 'delete', icon: 'trash-outline', color: Colors.onAccent },
+] as const;
+
+interface ChartRowProps extends ChartResult {
+    onAction: (action: ChartAction, profile: ChartProfile) => void;
+    onOpenMenu: (profile: ChartProfile) => void;
+    /** Lets the list close the row that was swiped before. */
+    onSwipeStart: (row: SwipeableMethods | null) => void;
+}
+
+function ChartRow({ entry, noteExcerpt, onAction, onOpenMenu, onSwipeStart }: ChartRowProps) {
+    const { t } = useTranslation(['library', 'common']);
+    const swipeableRef = useRef<SwipeableMethods>(null);
+    // The actions are mounted only when revealed, so that screen readers do not stop on covered buttons.
+    const [isRevealed, setIsRevealed] = useState(false);
+    const { profile } = entry;
+
+    function handleSwipeStart() {
+        setIsRevealed(true);
+        onSwipeStart(swipeableRef.current);
+    }
+
+    function handleSwipeAction(action: ChartAction) {
+        swipeableRef.current?.close();
+        onAction(action, profile);
+    }
+
+    const renderActions = () => (
+        <View style={styles.actions}>
+            {isRevealed &&
+                SWIPE_ACTIONS.map(({ action, icon, color }) => (
+                    <RowButton
+                        key={action}
+                        onPress={() => handleSwipeAction(action)}
+                        style={[styles.action, styles[action]]}
+                    >
+                        <Icon name={icon} color={color} />
+                        <AppText isBold isDense style={{ color }}>
+                            {t(`common:${action}`)}
+                        </AppText>
+                    </RowButton>
+                ))}
+        </View>
+    );
+
+    return (
+        <ReanimatedSwipeable
+            ref={swipeableRef}
+            renderRightActions={renderActions}
+            overshootRight={false}
+            onSwipeableOpenStartDrag={handleSwipeStart}
+            onSwipeableClose={() => setIsRevealed(false)}
+            containerStyle={styles.container}
+            childrenContainerStyle={styles.card}
+        >
+            <RowButton
+                onPress={() => onAction('open', profile)}
+                onLongPress={() => onOpenMenu(profile)}
+                style={styles.summary}
+            >
+                <ChartSummary entry={entry} noteExcerpt={noteExcerpt} />
+            </RowButton>
+            <RowButton
+                label={t('row.menu', { name: profile.name })}
+                onPress={() => onOpenMenu(profile)}
+                style={styles.menu}
+            >
+                <Icon name="ellipsis-vertical" size={Sizes.smallIcon} />
+            </RowButton>
+        </ReanimatedSwipeable>
+    );
+}
+
+export default memo(ChartRow);

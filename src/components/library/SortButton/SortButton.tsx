@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import RadioList from '@/components/ui/RadioList/RadioList';
+import RoundButton from '@/components/ui/RoundButton/RoundButton';
+import Sheet from '@/components/ui/Sheet/Sheet';
+import SheetBody from '@/components/ui/SheetBody/SheetBody';
+import { CHART_SORTS, type ChartSort } from '@/services/library/chartIndex';
+
+interface SortButtonProps {
+    sort: ChartSort;
+    onChange: (sort: ChartSort) => void;
+}
+
+export default function SortButton({ sort, onChange }: SortButtonProps) {
+    const { t } = useTranslation('library');
+    const [isOpen, setIsOpen] = useState(false);
+
+    function handleOpen() {
+        Keyboard.dismiss();
+        setIsOpen(true);
+    }
+
+    function handleChange(nextSort: ChartSort) {
+        onChange(nextSort);
+        setIsOpen(false);
+    }
+
+    return (
+        <>
+            <RoundButton icon="filter" label={t('sort.title')} onPress={handleOpen} />
+            <Sheet isOpen={isOpen} title={t('sort.title')} onClose={() => setIsOpen(false)}>
+                <SheetBody>
+                    <RadioList
+                        label={t('sort.label')}
+                        options={CHART_SORTS.map((value) => ({ value, label: t(`sort.${value}`) }))}
+                        value={sort}
+                        onChange={handleChange}
+                    />
+                </SheetBody>
+            </Sheet>
+        </>
+    );
+}

@@ -1,0 +1,91 @@
+import type { z } from 'zod';
+import type { InputError } from '@/engine';
+import { type ChartNote, chartNoteSchema } from '@/types/chartNote';
+import { type ChartProfile, chartProfileSchema, NAME_LENGTH } from '@/types/chartProfile';
+import { isRow, normalizeChartRow, normalizeRecord, type Row } from './normalizeRow';
+
+const ROWS_PER_TASK = 500;
+
+export type FieldName = keyof ChartProfile | Exclude<keyof ChartNote, 'chartId'> | 'notes';
+
+export type RowProblem =
+    | { type: 'notObject' }
+    | { type: 'missing' | 'invalid' | 'garbled'; field: FieldName }
+    | { type: 'birth'; inputError: InputError };
+
+/** A chart, or with `noteNumber` one of its notes, that cannot be imported. Both numbers count from 1. */
+export interface InvalidRow {
+    rowNumber: number;
+    noteNumber?: number;
+    name?: string;
+    problems: RowProblem[];
+}
+
+export interface ValidatedRows {
+    profiles: ChartProfile[];
+    notes: ChartNote[];
+    invalidRows: InvalidRow[];
+}
+
+function toProblem(issue: z.core.$ZodIssue, row: Row): RowProblem {
+    const field = issue.path[0] as FieldName;
+    if (issue.code === 'custom') {
+        return { type: 'birth', inputError: issue.params?.inputError };
+    }
+    if (issue.code === 'invalid_format' && issue.format === 'text') {
+        return { type: 'garbled', field };
+    }
+    return { type: row[field] === undefined ? 'missing' : 'invalid', field };
+}
+
+function parseRecord<Item>(
+    value: unknown,
+    schema: z.ZodType<Item>,
+    normalize: (row: Row) => Row,
+): { record?: Item; problems: RowProblem[] } {
+    if (!isRow(value)) {
+        return { problems: [{ type: 'notObject' }] };
+    }
+    const { data, error } = schema.safeParse(normalize(value));
+    return { record: data, problems: error?.issues.map((issue) => toProblem(issue, value)) ?? [] };
+}
+
+/** Appends the chart, notes and problems of one row to `output`. An invalid note does not exclude its chart. */
+function validateRow(value: unknown, rowNumber: number, output: ValidatedRows): void {
+    const row = isRow(value) ? value : {};
+    const name = typeof row.name === 'string' ? row.name.trim().slice(0, NAME_LENGTH.max) : undefined;
+    const { record: profile, problems } = parseRecord(value, chartProfileSchema, normalizeChartRow);
+    if (!profile) {
+        output.invalidRows.push({ rowNumber, name, problems });
+        return;
+    }
+    output.profiles.push(profile);
+
+    const noteValues = row.notes || [];
+    if (!Array.isArray(noteValues)) {
+        output.invalidRows.push({ rowNumber, noteNumber: 1, name, problems: [{ type: 'invalid', field: 'notes' }] });
+        return;
+    }
+    const normalizeNote = (noteRow: Row) => ({ ...normalizeRecord(noteRow), chartId: profile.id });
+    noteValues.forEach((noteValue, index) => {
+        const note = parseRecord(noteValue, chartNoteSchema, normalizeNote);
+        if (note.record) {
+            output.notes.push(note.record);
+        } else {
+            output.invalidRows.push({ rowNumber, noteNumber: index + 1, name, problems: note.problems });
+        }
+    });
+}
+
+/** Yields to the event loop between batches. `onProgress` receives the validated fraction, from 0 to 1. */
+export async function validateRows(rows: unknown[], onProgress: (fraction: number) => void): Promise<ValidatedRows> {
+    const output: ValidatedRows = { profiles: [], notes: [], invalidRows: [] };
+    for (let rowNumber = 1; rowNumber <= rows.length; rowNumber++) {
+        validateRow(rows[rowNumber - 1], rowNumber, output);
+        if (rowNumber % ROWS_PER_TASK === 0) {
+            onProgress(rowNumber / rows.length);
+            await new Promise((resolve) => setTimeout(resolve));
+        }
+    }
+    return output;
+}

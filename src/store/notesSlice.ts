@@ -1,0 +1,34 @@
+import { NOTE_BUCKETS } from '@/services/library/bucketFormats';
+import { estimateNoteBytes, LibraryFullError, MAX_TOTAL_NOTE_BYTES } from '@/services/library/limits';
+import { getNoteIndex, sumNoteBytes } from '@/services/library/noteIndex';
+import { findRecord, planRemoval, planUpsert } from '@/services/storage/bucketList';
+import { type ChartNote, chartNoteSchema } from '@/types/chartNote';
+import type { AppThunk } from './appStore';
+import { createBucketSlice, getLoadedBuckets } from './createBucketSlice';
+import { enqueueStorageTask } from './enqueueStorageTask';
+
+export const {
+    slice: notesSlice,
+    loadBuckets: loadNoteBuckets,
+    commitBuckets: commitNoteBuckets,
+} = createBucketSlice('notes', NOTE_BUCKETS, getNoteIndex);
+
+/** Creates or replaces the note. Rejects when the write fails, or with a `LibraryFullError` at the size limit. */
+export function saveNote(note: ChartNote): AppThunk<Promise<void>> {
+    return enqueueStorageTask(async (dispatch, getState) => {
+        const buckets = getLoadedBuckets(getState().notes);
+        const nextNote = chartNoteSchema.parse(note);
+        const previousNote = findRecord(buckets, note.id);
+        const addedBytes = estimateNoteBytes([nextNote]) - estimateNoteBytes(previousNote ? [previousNote] : []);
+        if (sumNoteBytes(buckets) + addedBytes > MAX_TOTAL_NOTE_BYTES) {
+            throw new LibraryFullError('notes');
+        }
+        await dispatch(commitNoteBuckets(planUpsert(buckets, nextNote, NOTE_BUCKETS.capacity)));
+    });
+}
+
+export function deleteNote(id: string): AppThunk<Promise<void>> {
+    return enqueueStorageTask(async (dispatch, getState) => {
+        await dispatch(commitNoteBuckets(planRemoval(getLoadedBuckets(getState().notes), [id])));
+    });
+}
