@@ -26,6 +26,12 @@ export const ElementColors = {
 
 export const RelationColors = { harmony: '#6FCF8B', conflict: '#FF8A94' } as const;
 
+/** The two ends of each climate axis: cold and warm, dry and wet. */
+export const ClimateColors = {
+    warmth: { negative: '#8AB8FF', positive: '#FF8A94' },
+    wetness: { negative: '#F2C94C', positive: '#5FD0D0' },
+} as const;
+
 export const Radii = { card: 15, button: 20, tile: 10, input: 7 } as const;
 
 export const FontSizes = { title: 20, subtitle: 15, reading: 15, body: 13, caption: 11, micro: 10 } as const;

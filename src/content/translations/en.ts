@@ -10,3 +10,5 @@ export { default as library } from '@assets/data/translations/en/library.json';
 export { default as notes } from '@assets/data/translations/en/notes.json';
 export { default as settings } from '@assets/data/translations/en/settings.json';
 export { default as study } from '@assets/data/translations/en/study.json';
+export { default as analysis } from '@assets/data/translations/en/analysis.json';
+export { default as graphs } from '@assets/data/translations/en/graphs.json';

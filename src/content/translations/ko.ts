@@ -10,3 +10,5 @@ export { default as library } from '@assets/data/translations/ko/library.json';
 export { default as notes } from '@assets/data/translations/ko/notes.json';
 export { default as settings } from '@assets/data/translations/ko/settings.json';
 export { default as study } from '@assets/data/translations/ko/study.json';
+export { default as analysis } from '@assets/data/translations/ko/analysis.json';
+export { default as graphs } from '@assets/data/translations/ko/graphs.json';

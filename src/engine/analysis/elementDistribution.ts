@@ -77,3 +77,15 @@ export function computeElementDistribution(pillars: Pillars): ElementShare[] {
         sources: sourcesByElement[index],
     }));
 }
+
+/** The figures of an `ElementShare` that can be added up. */
+export type ElementTotals = Pick<ElementShare, 'count' | 'weight' | 'percentage'>;
+
+/** The column totals of a distribution. */
+export function sumElementShares(shares: readonly ElementShare[]): ElementTotals {
+    return {
+        count: sumValues(shares.map(({ count }) => count)),
+        weight: sumValues(shares.map(({ weight }) => Math.round(weight * 10))) / 10,
+        percentage: sumValues(shares.map(({ percentage }) => percentage)),
+    };
+}

@@ -42,6 +42,7 @@ export { computeTangChart } from './tangChart';
 export { CLIMATE_SCORE_LIMIT, computeClimate } from './climate';
 export type { Climate, ClimateAxis, ClimateEffect, WarmthBand, WetnessBand } from './climate';
 export { computeElementDistribution, type ElementShare, type ElementSource } from './elementDistribution';
+export { sumElementShares, type ElementTotals } from './elementDistribution';
 export { getImagerySetting, type ImagerySetting, type Light, type Season } from './imagery';
 
 // Compass

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { Spacing } from '@/Theme';
+
+export const styles = StyleSheet.create({
+    legend: {
+        flexDirection: 'row',
+        gap: Spacing.small,
+        paddingHorizontal: Spacing.gutter,
+        paddingVertical: Spacing.tight,
+    },
+});
