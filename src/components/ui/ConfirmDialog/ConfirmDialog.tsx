@@ -29,7 +29,7 @@ export default function ConfirmDialog({
     isBusy,
     onConfirm,
     onCancel,
-    onHidden = () => {},
+    onHidden,
 }: ConfirmDialogProps) {
     const { t } = useTranslation();
 
@@ -38,7 +38,7 @@ export default function ConfirmDialog({
             isVisible={isOpen}
             label={title}
             onClose={onCancel}
-            onModalHide={onHidden}
+            onHidden={onHidden}
             animationIn="fadeIn"
             animationOut="fadeOut"
         >

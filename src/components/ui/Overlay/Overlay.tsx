@@ -1,22 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import Modal, { type ModalProps } from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ControlColorContext } from '@/hooks/useControlColor';
 import { Colors, Durations } from '@/Theme';
 import { styles } from './Overlay.styles';
 
-interface OverlayProps extends Partial<ModalProps> {
+interface OverlayProps extends Partial<Omit<ModalProps, 'onModalHide'>> {
     label: string;
     onClose: () => void;
+    /** Called once the native modal is gone, so that another can be presented. */
+    onHidden?: () => void;
     children: ReactNode;
 }
 
 /** The modal layer shared by `Sheet` and `ConfirmDialog`. The backdrop and Android's back button close it. */
-export default function Overlay({ label, onClose, children, ...modalProps }: OverlayProps) {
+export default function Overlay({ label, onClose, onHidden, children, ...modalProps }: OverlayProps) {
     const { t } = useTranslation();
     const frame = useSafeAreaFrame();
+    // `onModalHide` fires before iOS has dismissed the view controller; `onDismiss` exists only on iOS.
+    const hiddenHandlers = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
     return (
         <Modal
@@ -33,6 +37,7 @@ export default function Overlay({ label, onClose, children, ...modalProps }: Ove
             backdropTransitionOutTiming={Durations.transition}
             useNativeDriverForBackdrop
             statusBarTranslucent
+            {...hiddenHandlers}
             {...modalProps}
         >
             <ControlColorContext value={Colors.card}>{children}</ControlColorContext>

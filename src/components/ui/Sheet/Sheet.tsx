@@ -29,7 +29,7 @@ export default function Sheet({
     subtitle,
     onClose,
     onBack,
-    onHidden = () => {},
+    onHidden,
     isFullHeight,
     children,
 }: SheetProps) {
@@ -42,7 +42,7 @@ export default function Sheet({
             label={title}
             onClose={onClose}
             onBackButtonPress={onBack ?? onClose}
-            onModalHide={onHidden}
+            onHidden={onHidden}
             onSwipeComplete={onClose}
             swipeDirection="down"
             propagateSwipe
@@ -58,7 +58,7 @@ export default function Sheet({
                         <RoundButton icon="chevron-back" label={t('back')} color={Colors.text} onPress={onBack} />
                     )}
                     <View style={styles.titles}>
-                        <AppText role="heading" variant="title">
+                        <AppText role="heading" aria-live="polite" variant="title">
                             {title}
                         </AppText>
                         {subtitle !== undefined && <AppText tone="secondary">{subtitle}</AppText>}
