@@ -31,10 +31,16 @@ export function createSymbolGroup(symbol: ChartSymbol): CharacterGroup {
     }
 }
 
-export function formatGroups(groups: readonly CharacterGroup[], script: Script): string {
+function joinGroups(groups: readonly CharacterGroup[], script: Script): string {
     return groups
         .map((group) => group.map(({ kind, index }) => formatCharacter(kind, index, script)).join(''))
         .join('·');
+}
+
+/** For running text. Hangul is followed by its hanja, since a bare 사 or 오 reads as an ordinary syllable. */
+export function formatGroups(groups: readonly CharacterGroup[], script: Script): string {
+    const hanja = joinGroups(groups, 'hanja');
+    return script === 'hanja' ? hanja : `${joinGroups(groups, 'hangul')}(${hanja})`;
 }
 
 /** For screen readers: text as it is, and characters as they are pronounced. */

@@ -60,11 +60,20 @@ export function formatOtherNames({ hanja, title }: Pick<GlossaryEntry, 'hanja' |
     return `${hanja} · ${title[language === 'en' ? 'ko' : 'en']}`;
 }
 
+// In the other categories, aliases are mostly search keywords and not names.
+const CATEGORIES_WITH_OTHER_NAMES: GlossaryCategory[] = ['star', 'twelveStar', 'tenGod', 'lifeStage', 'direction'];
+
 // A lower-case alias is a romanization, kept for search only. Korean readers need no Latin alias.
 const SEARCH_ONLY_ALIAS_PATTERNS = { en: /^[a-z]/, ko: /^[A-Za-z]/ };
 
 /** The aliases that add something to the names already in the entry's heading. */
-export function listDisplayedAliases({ aliases = [], hanja, title }: GlossaryEntry, language: Language): string[] {
+export function listDisplayedAliases(
+    { category, aliases = [], hanja, title }: GlossaryEntry,
+    language: Language,
+): string[] {
+    if (!CATEGORIES_WITH_OTHER_NAMES.includes(category)) {
+        return [];
+    }
     const names = [hanja, title.en, title.ko];
     return aliases.filter(
         (alias) => !SEARCH_ONLY_ALIAS_PATTERNS[language].test(alias) && !names.some((name) => name.includes(alias)),

@@ -33,13 +33,18 @@ export function buildRelationTable(
     { t, language }: Wording,
 ): RuleTable {
     const rules = getRelationTable(term);
+    const hasVariants = rules.some((rule) => rule.term !== term);
     const hasResults = rules.some(({ resultElement }) => resultElement);
     return {
-        header: [t('table.members'), t('table.name'), ...(hasResults ? [t('relation.result')] : [])],
+        header: [
+            t('table.members'),
+            ...(hasVariants ? [t('table.name')] : []),
+            ...(hasResults ? [t('relation.result')] : []),
+        ],
         rows: rules.map((rule) => ({
             cells: [
                 [createRelationGroup(rule)],
-                getTermTitle(`relation.${rule.term}`, language),
+                ...(hasVariants ? [getTermTitle(`relation.${rule.term}`, language)] : []),
                 ...(rule.resultElement ? [getTermTitle(`element.${rule.resultElement}`, language)] : []),
             ],
             isCurrent: rule.characters.join() === current?.characters.join(),
@@ -67,7 +72,7 @@ export function buildVoidTable(dayPillar: Pillar | undefined, { t, language }: W
             cells: [pillars.map(createPillarGroup), voidBranches.map(createBranchGroup)],
             isCurrent: voidBranches[0] === currentBranch,
         })),
-        columnWeights: [3.5],
+        columnWeights: [2.8],
     };
 }
 

@@ -1,7 +1,6 @@
 import { getNapeumRow, getSexagenaryIndex, getVoidRow } from '@/engine';
 import type { WorkingBlock } from '@/types/working';
 import { createBranchGroup, createPillarGroup, formatGroups } from '../characterGroups';
-import { formatPillar } from '../characters';
 import { getTermTitle } from '../glossary';
 import type { SubjectOf, Wording } from './wording';
 
@@ -32,7 +31,7 @@ export function buildVoidWorking(
         { value: voidGroups, caption: voidTitle },
     ];
     const text = t('void.explanation', {
-        firstPillar: formatPillar(pillars[0], script),
+        firstPillar: formatGroups([createPillarGroup(pillars[0])], script),
         branches: formatGroups(voidGroups, script),
     });
     const cells = [

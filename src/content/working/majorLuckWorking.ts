@@ -29,7 +29,7 @@ export function buildMajorLuckWorking({ birth }: SubjectOf<'majorLuck'>, wording
     const steps = [
         createBirthStep(birth, evidence, wording),
         createTermStep(jeol, t(`luck.${direction}.term`), wording),
-        { label: t('luck.duration'), value: formatDuration(durationMs, wording) },
+        { label: t('luck.duration'), value: formatDuration(durationMs, wording), detail: t('luck.durationDetail') },
         {
             label: t('luck.divide'),
             value: `${formatTwoDecimals(durationMs / millisecondsInDay)} ÷ 3 ≈ ${formatTwoDecimals(exactStartAge)}`,
@@ -39,12 +39,10 @@ export function buildMajorLuckWorking({ birth }: SubjectOf<'majorLuck'>, wording
     ];
     const periodNodes = [
         { value: [createPillarGroup(pillars.month)], caption: t('parts.month.pillar') },
-        ...daewoon
-            .slice(0, 2)
-            .map((period) => ({
-                value: [createPillarGroup(period)],
-                caption: t('luck.fromAge', { age: period.startAge }),
-            })),
+        ...daewoon.slice(0, 2).map((period) => ({
+            value: [createPillarGroup(period)],
+            caption: t('luck.fromAge', { age: period.startAge }),
+        })),
     ];
     return [
         { type: 'flow', nodes: directionNodes },

@@ -13,8 +13,7 @@ import {
     SEXAGENARY_CYCLE,
 } from '@/engine';
 import type { FlowNode, WorkingBlock } from '@/types/working';
-import { createBranchGroup, createPillarGroup, createStemGroup } from '../characterGroups';
-import { formatPillar } from '../characters';
+import { createBranchGroup, createPillarGroup, createStemGroup, formatGroups } from '../characterGroups';
 import { formatDate, formatTime } from '../dateFormat';
 import { getTermTitle } from '../glossary';
 import { createBirthStep, createClockSteps, createComparisonNote, createTermStep } from './clockWorking';
@@ -77,7 +76,10 @@ function buildYearWorking({ birth, evidence, pillars }: ExplainedBirth, wording:
     return [
         { type: 'steps', steps },
         createComparisonNote(evidence, wording),
-        { type: 'text', text: t('year.cycle', { firstPillar: formatPillar(FIRST_PILLAR, script) }) },
+        {
+            type: 'text',
+            text: t('year.cycle', { firstPillar: formatGroups([createPillarGroup(FIRST_PILLAR)], script) }),
+        },
         { type: 'flow', nodes },
     ];
 }
@@ -106,7 +108,7 @@ function buildMonthWorking({ birth, evidence, pillars }: ExplainedBirth, wording
 function buildDayWorking({ birth, evidence, pillars }: ExplainedBirth, wording: Wording): WorkingBlock[] {
     const { t, script } = wording;
     const { date, sexagenaryIndex, advancedByRatHour } = evidence.day;
-    const firstPillar = formatPillar(FIRST_PILLAR, script);
+    const firstPillar = formatGroups([createPillarGroup(FIRST_PILLAR)], script);
     const nodes: FlowNode[] = [
         { value: [createPillarGroup(FIRST_PILLAR)], caption: t('day.cycleStart') },
         {

@@ -11,7 +11,6 @@ import {
 import type { Language } from '@/types/settings';
 import type { FlowNode, WorkingBlock } from '@/types/working';
 import { createBranchGroup, createRelationGroup, createStemGroup, formatGroups } from '../characterGroups';
-import { formatCharacter } from '../characters';
 import { getTermShortTitle, getTermTitle } from '../glossary';
 import type { SubjectOf, Wording } from './wording';
 
@@ -53,9 +52,9 @@ export function buildLifeStageWorking(
         },
     ];
     const text = t(`lifeStage.${getStemPolarity(stem)}`, {
-        stem: formatCharacter('stem', stem, script),
-        firstBranch: formatCharacter('branch', row.indexOf(LIFE_STAGES[0]), script),
-        branch: formatCharacter('branch', branch, script),
+        stem: formatGroups([createStemGroup(stem)], script),
+        firstBranch: formatGroups([createBranchGroup(row.indexOf(LIFE_STAGES[0]))], script),
+        branch: formatGroups([createBranchGroup(branch)], script),
         number: ordinal,
     });
     return [
@@ -81,8 +80,8 @@ export function buildTwelveStarWorking(
     const text = t('twelveStar.explanation', {
         basis: t(`parts.${basis}.branch`).toLowerCase(),
         group: formatGroups(harmonyGroups, script),
-        firstBranch: formatCharacter('branch', row.indexOf(TWELVE_STARS[0]), script),
-        branch: formatCharacter('branch', branch, script),
+        firstBranch: formatGroups([createBranchGroup(row.indexOf(TWELVE_STARS[0]))], script),
+        branch: formatGroups([createBranchGroup(branch)], script),
         number: TWELVE_STARS.indexOf(row[branch]) + 1,
     });
     return [

@@ -1,7 +1,6 @@
 import { explainTenGod, getHiddenStems, getMainQi, type StemNature, STEMS, type TenGodEvidence } from '@/engine';
 import type { CalculationStep, FlowNode, WorkingBlock } from '@/types/working';
-import { createBranchGroup, createStemGroup } from '../characterGroups';
-import { formatCharacter } from '../characters';
+import { createBranchGroup, createStemGroup, formatGroups } from '../characterGroups';
 import { createTenGodConcept } from '../concepts';
 import { getTermTitle } from '../glossary';
 import type { SubjectOf, Wording } from './wording';
@@ -52,10 +51,13 @@ export function buildTenGodWorking({ dayStem, part, index }: SubjectOf<'tenGod'>
     const { t, script } = wording;
     const isBranch = part === 'branch';
     const evidence = explainTenGod(dayStem, isBranch ? getMainQi(index) : index);
+    const otherRole = isBranch
+        ? t('tenGod.mainQiOf', { branch: formatGroups([createBranchGroup(index)], script) })
+        : t('stem');
     const nodes: FlowNode[] = [
         createNatureNode(evidence.day, t('parts.day.stem'), wording),
         {
-            ...createNatureNode(evidence.other, t(isBranch ? 'hiddenStems.main' : 'stem'), wording),
+            ...createNatureNode(evidence.other, otherRole, wording),
             connector: RELATION_CONNECTORS[evidence.relation],
             connectorLabel: t(`tenGod.${evidence.relation}.arrow`),
         },
@@ -64,7 +66,7 @@ export function buildTenGodWorking({ dayStem, part, index }: SubjectOf<'tenGod'>
     if (isBranch) {
         steps.unshift({
             label: t('tenGod.findMainQi'),
-            value: `${formatCharacter('branch', index, script)} → ${formatCharacter('stem', evidence.other.stem, script)}`,
+            value: `${formatGroups([createBranchGroup(index)], script)} → ${formatGroups([createStemGroup(evidence.other.stem)], script)}`,
             detail: t('tenGod.mainQiDetail'),
         });
     }
@@ -90,7 +92,10 @@ export function buildHiddenStemsWorking(
     }));
     return [
         { type: 'flow', nodes },
-        { type: 'text', text: t('hiddenStems.explanation', { dayStem: formatCharacter('stem', dayStem, script) }) },
+        {
+            type: 'text',
+            text: t('hiddenStems.explanation', { dayStem: formatGroups([createStemGroup(dayStem)], script) }),
+        },
         { type: 'sequence', columnCount: cells.length, cells },
     ];
 }
