@@ -15,6 +15,8 @@ export const Colors = {
     ripple: 'rgba(224, 224, 224, 0.16)',
 } as const;
 
+export const CalendarColors = { holiday: '#FF8A94', saturday: '#8AB8FF', solarTerm: '#F2C94C' } as const;
+
 /** `tile`, `outline` and `onTile` draw a tile; `text` is the element as text on a dark surface. */
 export const ElementColors = {
     wood: { tile: '#237A45', outline: '#237A45', onTile: '#FFFFFF', text: '#6FCF8B' },

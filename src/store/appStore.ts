@@ -3,10 +3,11 @@ import type { Services } from '@/services/Services';
 import { backendApi } from './backendApi';
 import { chartsSlice, loadCharts } from './chartsSlice';
 import { conceptSlice } from './conceptSlice';
+import { holidaysSlice } from './holidaysSlice';
 import { notesSlice } from './notesSlice';
 import { loadSettings, settingsSlice } from './settingsSlice';
 
-const rootReducer = combineSlices(chartsSlice, backendApi, conceptSlice, notesSlice, settingsSlice);
+const rootReducer = combineSlices(chartsSlice, backendApi, conceptSlice, holidaysSlice, notesSlice, settingsSlice);
 
 /** Creates the store and starts reading what the device has saved. */
 export function createAppStore(services: Services) {

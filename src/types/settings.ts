@@ -1,3 +1,4 @@
+import { holidayCountrySchema } from '@contract/holidays';
 import { z } from 'zod';
 import { LANGUAGES, SCRIPTS } from '@/Constants';
 import { AGE_COUNTINGS, DEFAULT_CONVENTIONS, RAT_HOUR_RULES, TWELVE_STAR_BASES } from '@/engine';
@@ -16,10 +17,7 @@ export const settingsSchema = z.object({
     twelveStarBasis: z.enum(TWELVE_STAR_BASES).catch(DEFAULT_CONVENTIONS.twelveStarBasis),
     ageCounting: z.enum(AGE_COUNTINGS).catch(DEFAULT_CONVENTIONS.ageCounting),
     isLuckBesideChart: z.boolean().catch(false),
-    holidayCountry: z
-        .string()
-        .regex(/^[A-Z]{2}$/)
-        .catch('KR'),
+    holidayCountry: holidayCountrySchema.catch('KR'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

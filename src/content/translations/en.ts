@@ -1,14 +1,15 @@
 export { default as about } from '@assets/data/translations/en/about.json';
+export { default as analysis } from '@assets/data/translations/en/analysis.json';
 export { default as backup } from '@assets/data/translations/en/backup.json';
+export { default as calendar } from '@assets/data/translations/en/calendar.json';
 export { default as chart } from '@assets/data/translations/en/chart.json';
 export { default as chartInput } from '@assets/data/translations/en/chartInput.json';
 export { default as common } from '@assets/data/translations/en/common.json';
 export { default as concept } from '@assets/data/translations/en/concept.json';
 export { default as dayPillar } from '@assets/data/translations/en/dayPillar.json';
 export { default as eightCharacters } from '@assets/data/translations/en/eightCharacters.json';
+export { default as graphs } from '@assets/data/translations/en/graphs.json';
 export { default as library } from '@assets/data/translations/en/library.json';
 export { default as notes } from '@assets/data/translations/en/notes.json';
 export { default as settings } from '@assets/data/translations/en/settings.json';
 export { default as study } from '@assets/data/translations/en/study.json';
-export { default as analysis } from '@assets/data/translations/en/analysis.json';
-export { default as graphs } from '@assets/data/translations/en/graphs.json';

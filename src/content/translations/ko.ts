@@ -1,14 +1,15 @@
 export { default as about } from '@assets/data/translations/ko/about.json';
+export { default as analysis } from '@assets/data/translations/ko/analysis.json';
 export { default as backup } from '@assets/data/translations/ko/backup.json';
+export { default as calendar } from '@assets/data/translations/ko/calendar.json';
 export { default as chart } from '@assets/data/translations/ko/chart.json';
 export { default as chartInput } from '@assets/data/translations/ko/chartInput.json';
 export { default as common } from '@assets/data/translations/ko/common.json';
 export { default as concept } from '@assets/data/translations/ko/concept.json';
 export { default as dayPillar } from '@assets/data/translations/ko/dayPillar.json';
 export { default as eightCharacters } from '@assets/data/translations/ko/eightCharacters.json';
+export { default as graphs } from '@assets/data/translations/ko/graphs.json';
 export { default as library } from '@assets/data/translations/ko/library.json';
 export { default as notes } from '@assets/data/translations/ko/notes.json';
 export { default as settings } from '@assets/data/translations/ko/settings.json';
 export { default as study } from '@assets/data/translations/ko/study.json';
-export { default as analysis } from '@assets/data/translations/ko/analysis.json';
-export { default as graphs } from '@assets/data/translations/ko/graphs.json';
