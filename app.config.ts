@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.gidung';
 const BACKGROUND_COLOR = '#1E1E1E';
+const PASSKEY_DOMAIN = process.env.EXPO_PUBLIC_PASSKEY_DOMAIN;
 
 /** AsyncStorage caps its Android database at 6 MB by default. A library at its limits needs about 50 MB. */
 const withStorageSize: ConfigPlugin = (expoConfig) =>
@@ -32,6 +33,7 @@ const config: ExpoConfig = {
         supportsTablet: true,
         // Keeps the charts out of iCloud backups.
         infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+        associatedDomains: PASSKEY_DOMAIN ? [`webcredentials:${PASSKEY_DOMAIN}`] : undefined,
         config: { usesNonExemptEncryption: false },
     },
     android: {
@@ -46,6 +48,7 @@ const config: ExpoConfig = {
     },
     plugins: [
         'expo-router',
+        ['expo-secure-store', { faceIDPermission: false }],
         ['expo-localization', { supportedLocales: ['en', 'ko'] }],
         [
             'expo-splash-screen',

@@ -1,7 +1,10 @@
+import { expoNetworkMonitor } from '@/services/network/expoNetworkMonitor';
 import type { Services } from '@/services/Services';
+import { browserAuthenticator } from './browserAuthenticator';
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFileExchange } from './browserFileExchange';
 import { indexedDbStorage } from './indexedDbStorage';
+import { localTokenStorage } from './localTokenStorage';
 import { showDomToast } from './showDomToast';
 
 export const browserServices: Services = {
@@ -9,6 +12,10 @@ export const browserServices: Services = {
     backendUrl: `${location.protocol}//${location.hostname}:${Number(location.port) + 1}`,
     dateTimePicker: browserDateTimePicker,
     files: browserFileExchange,
+    network: expoNetworkMonitor,
+    operatorContact: 'operator@example.com',
+    passkeys: browserAuthenticator,
     storage: indexedDbStorage,
+    tokenStorage: localTokenStorage,
     showToast: showDomToast,
 };

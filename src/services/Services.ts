@@ -1,6 +1,9 @@
 import type { DateTimePicker } from './DateTimePicker';
 import type { FileExchange } from './FileExchange';
+import type { NetworkMonitor } from './network/NetworkMonitor';
+import type { PasskeyAuthenticator } from './passkeys/PasskeyAuthenticator';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
+import type { TokenStorage } from './storage/TokenStorage';
 
 /** The platform capabilities that an entry point passes to `Root`. */
 export interface Services {
@@ -8,6 +11,11 @@ export interface Services {
     backendUrl: string | null;
     dateTimePicker: DateTimePicker;
     files: FileExchange;
+    network: NetworkMonitor;
+    /** How members reach whoever runs the server; `null` when the build names nobody. */
+    operatorContact: string | null;
+    passkeys: PasskeyAuthenticator;
     storage: KeyValueStorage;
+    tokenStorage: TokenStorage;
     showToast: (message: string) => void;
 }

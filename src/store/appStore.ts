@@ -2,12 +2,23 @@ import { combineSlices, configureStore, type ThunkAction, type UnknownAction } f
 import type { Services } from '@/services/Services';
 import { backendApi } from './backendApi';
 import { chartsSlice, loadCharts } from './chartsSlice';
+import { createSessionMiddleware } from './community/sessionMiddleware';
+import { sessionSlice } from './community/sessionSlice';
+import { loadSession } from './community/sessionThunks';
 import { conceptSlice } from './conceptSlice';
 import { holidaysSlice } from './holidaysSlice';
 import { notesSlice } from './notesSlice';
 import { loadSettings, settingsSlice } from './settingsSlice';
 
-const rootReducer = combineSlices(chartsSlice, backendApi, conceptSlice, holidaysSlice, notesSlice, settingsSlice);
+const rootReducer = combineSlices(
+    chartsSlice,
+    backendApi,
+    conceptSlice,
+    holidaysSlice,
+    notesSlice,
+    sessionSlice,
+    settingsSlice,
+);
 
 /** Creates the store and starts reading what the device has saved. */
 export function createAppStore(services: Services) {
@@ -19,10 +30,11 @@ export function createAppStore(services: Services) {
                 // Both development checks traverse the whole state, which holds thousands of charts, on every action.
                 immutableCheck: false,
                 serializableCheck: false,
-            }).concat(backendApi.middleware),
+            }).concat(backendApi.middleware, createSessionMiddleware(services)),
     });
     void store.dispatch(loadSettings());
     void store.dispatch(loadCharts());
+    void store.dispatch(loadSession());
     return store;
 }
 

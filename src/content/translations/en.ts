@@ -13,3 +13,7 @@ export { default as library } from '@assets/data/translations/en/library.json';
 export { default as notes } from '@assets/data/translations/en/notes.json';
 export { default as settings } from '@assets/data/translations/en/settings.json';
 export { default as study } from '@assets/data/translations/en/study.json';
+export { default as account } from '@assets/data/translations/en/account.json';
+export { default as community } from '@assets/data/translations/en/community.json';
+export { default as errors } from '@assets/data/translations/en/errors.json';
+export { default as policies } from '@assets/data/translations/en/policies.json';

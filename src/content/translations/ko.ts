@@ -13,3 +13,7 @@ export { default as library } from '@assets/data/translations/ko/library.json';
 export { default as notes } from '@assets/data/translations/ko/notes.json';
 export { default as settings } from '@assets/data/translations/ko/settings.json';
 export { default as study } from '@assets/data/translations/ko/study.json';
+export { default as account } from '@assets/data/translations/ko/account.json';
+export { default as community } from '@assets/data/translations/ko/community.json';
+export { default as errors } from '@assets/data/translations/ko/errors.json';
+export { default as policies } from '@assets/data/translations/ko/policies.json';

@@ -14,3 +14,20 @@ export class BackendError extends Error {
         super(`The backend request failed with code ${code}`);
     }
 }
+
+export function hasErrorCode(error: unknown, ...codes: BackendErrorCode[]): boolean {
+    return error instanceof BackendError && codes.includes(error.code);
+}
+
+/** Whether the same request may succeed later, once the connection or the server is back. */
+export function isTransientError(error: unknown): boolean {
+    return hasErrorCode(
+        error,
+        'offline',
+        'unreachable',
+        'timeout',
+        'invalidResponse',
+        'serviceUnavailable',
+        'internalError',
+    );
+}
