@@ -4,6 +4,7 @@ import BackupSettings from '@/components/backup/BackupSettings/BackupSettings';
 import Screen from '@/components/ui/Screen/Screen';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import TopBar from '@/components/ui/TopBar/TopBar';
+import AccountSettings from '../AccountSettings/AccountSettings';
 import DisplaySettings from '../DisplaySettings/DisplaySettings';
 import NewChartSettings from '../NewChartSettings/NewChartSettings';
 import SchoolSettings from '../SchoolSettings/SchoolSettings';
@@ -19,6 +20,7 @@ export default function SettingsScreen() {
                 <NewChartSettings />
                 <SchoolSettings />
                 <BackupSettings />
+                <AccountSettings />
                 <AboutSettings />
             </ScrollBody>
         </Screen>

@@ -1,0 +1,5 @@
+import PolicyScreen from '../PolicyScreen/PolicyScreen';
+
+export default function RulesScreen() {
+    return <PolicyScreen policy="rules" />;
+}

@@ -1,0 +1,64 @@
+import type { QueueItem, QueueState } from '@contract/moderation';
+import { REPORT_REASONS } from '@contract/reports';
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Byline from '@/components/community/Byline/Byline';
+import Pill from '@/components/community/Pill/Pill';
+import AppText from '@/components/ui/AppText/AppText';
+import Card from '@/components/ui/Card/Card';
+import Chip from '@/components/ui/Chip/Chip';
+import ChipGroup from '@/components/ui/ChipGroup/ChipGroup';
+import QueueActions from '../QueueActions/QueueActions';
+import { styles } from './QueueCard.styles';
+
+interface QueueCardProps {
+    item: QueueItem;
+    state: QueueState;
+    now: number;
+}
+
+export default memo(function QueueCard({ item, state, now }: QueueCardProps) {
+    const { t } = useTranslation('community');
+    const router = useRouter();
+
+    return (
+        <Card
+            role="article"
+            title={`${t(`moderation.type.${item.targetType}`)} · ${t('moderation.reportCount', { count: item.reportCount })}`}
+            accessory={
+                <Chip
+                    role="link"
+                    label={t('moderation.openPost')}
+                    onPress={() => router.navigate(`/community/post/${item.postId}`)}
+                />
+            }
+        >
+            <ChipGroup style={styles.pills}>
+                {item.hiddenAutomatically && <Pill label={t('moderation.hiddenAutomatically')} tone="error" />}
+                {item.authorBanned && <Pill label={t('moderation.authorBanned')} tone="error" />}
+                {REPORT_REASONS.filter((reason) => item.reasonCounts[reason] > 0).map((reason) => (
+                    <Pill
+                        key={reason}
+                        label={`${t(`report.reasons.${reason}.label`)} ${item.reasonCounts[reason]}`}
+                        tone="primary"
+                    />
+                ))}
+            </ChipGroup>
+            <View style={styles.quote}>
+                <View style={styles.byline}>
+                    <Byline
+                        content={{ authorNickname: item.authorNickname, createdAt: item.queuedAt, editedAt: null }}
+                        now={now}
+                    />
+                </View>
+                {item.title !== null && <AppText variant="subtitle">{item.title}</AppText>}
+                <AppText variant="reading" selectable>
+                    {item.body}
+                </AppText>
+            </View>
+            <QueueActions item={item} state={state} />
+        </Card>
+    );
+});
