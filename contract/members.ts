@@ -3,12 +3,19 @@ import { idSchema, timestampSchema } from './common';
 import { TEXT_LENGTHS } from './limits';
 import { createTextSchema, normalizeSingleLineText } from './text';
 
-// Excludes format and private-use characters, the hangul fillers, variation selectors and the blank braille pattern.
-const ONLY_VISIBLE_CHARACTERS = /^[^\p{Cf}\p{Co}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+// Format and private-use characters, the hangul fillers, variation selectors and the blank braille pattern.
+const INVISIBLE_CHARACTER = /[\p{Cf}\p{Co}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
-export const nicknameSchema = createTextSchema(TEXT_LENGTHS.nickname, normalizeSingleLineText).regex(
-    ONLY_VISIBLE_CHARACTERS,
-    'must have no invisible characters',
+export const nicknameSchema = createTextSchema(TEXT_LENGTHS.nickname, normalizeSingleLineText).superRefine(
+    (nickname, context) => {
+        if (INVISIBLE_CHARACTER.test(nickname)) {
+            context.addIssue({
+                code: 'invalid_format',
+                format: 'nickname',
+                message: 'must have no invisible characters',
+            });
+        }
+    },
 );
 
 export const memberSchema = z.object({

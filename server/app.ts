@@ -24,9 +24,16 @@ const dropContentTypeOfEmptyBody: onRequestHookHandler = ({ raw: { headers } }, 
     done();
 };
 
+// A phone's HTTP cache would otherwise write tokens and moderators' pages to disk.
+const forbidCaching: onRequestHookHandler = (_request, reply, done) => {
+    reply.header('Cache-Control', 'no-store');
+    done();
+};
+
 // Replaces Fastify's request log, which holds the client's IP address and the raw URL.
 const logResponse: onResponseHookHandler = (request, reply, done) => {
-    request.log.info({
+    const isSuccessfulRead = request.method === 'GET' && reply.statusCode < 400;
+    request.log[isSuccessfulRead ? 'debug' : 'info']({
         method: request.method,
         route: request.routeOptions.url,
         status: reply.statusCode,
@@ -49,9 +56,11 @@ export function buildApp(context: Context): FastifyInstance {
     app.setErrorHandler(handleError);
     app.setNotFoundHandler((request, reply) => handleError(new ApiError('notFound'), request, reply));
     app.addHook('onRequest', dropContentTypeOfEmptyBody);
+    app.addHook('onRequest', forbidCaching);
     app.addHook('onResponse', logResponse);
 
-    app.register(helmet);
+    // The server sends only JSON, to which a content security policy does not apply.
+    app.register(helmet, { contentSecurityPolicy: false });
     app.register(cors, {
         origin: webOrigins,
         methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -28,7 +28,7 @@ const appEnvironmentSchema = z.object({
             .toUpperCase()
             .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must list SHA-256 fingerprints as colon-separated hex'),
     ),
-    LOG_LEVEL: z.enum(['info', 'error', 'silent']).default('info'),
+    LOG_LEVEL: z.enum(['debug', 'info', 'error', 'silent']).default('info'),
 });
 
 const serverEnvironmentSchema = appEnvironmentSchema

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
-import type { ContentTables } from '../store/contentTables';
+import type { Post } from '@contract/posts';
+import type { ContentTables, PostFilter } from '../store/contentTables';
+import type { PageRange, Sequenced } from '../store/paging';
 import { matchAnyId } from './expressions';
 import type { Database } from './schema';
 
@@ -11,30 +13,31 @@ function excludeBlockedAuthors(blockerId: string) {
     return sql<boolean>`not exists (select from blocks where blocker_id = ${blockerId} and blocked_id = author_id)`;
 }
 
+// Plain SQL with its own aliases, because the query builder and the camel-case plugin slow the feed measurably.
+async function selectPostPage(database: Database, { status, tag, blockerId }: PostFilter, range: PageRange) {
+    const upperBound = range.lastSequence ?? Number.MAX_SAFE_INTEGER;
+    // The planner does not carry an inequality across a join, so the tag index is given the bound too.
+    const tagJoin = tag
+        ? sql`join post_tags on post_sequence = sequence and tag = ${tag} and post_sequence < ${upperBound}`
+        : sql``;
+    const blockCondition = blockerId ? sql`and ${excludeBlockedAuthors(blockerId)}` : sql``;
+    const { rows } = await sql<Sequenced<Post>>`
+        select id, sequence, title, body, tags, status, author_id as "authorId", ${AUTHOR_NICKNAME},
+            chart_snapshot as "chartSnapshot", comment_count as "commentCount",
+            created_at as "createdAt", edited_at as "editedAt"
+        from posts ${tagJoin}
+        where status = ${status} and sequence < ${upperBound} ${blockCondition}
+        order by sequence desc
+        limit ${range.limit}
+    `.execute(database.withoutPlugins());
+    return rows;
+}
+
 function createPostTable(database: Database): ContentTables['posts'] {
-    const selectPosts = () => database.selectFrom('posts').selectAll('posts').select(AUTHOR_NICKNAME);
     return {
-        findById: (id) => selectPosts().where('id', '=', id).executeTakeFirst(),
-        listPage({ status, tag, blockerId }, { lastSequence, limit }) {
-            const upperBound = lastSequence ?? Number.MAX_SAFE_INTEGER;
-            let query = selectPosts()
-                .where('status', '=', status)
-                .where('sequence', '<', upperBound)
-                .orderBy('sequence', 'desc')
-                .limit(limit);
-            if (blockerId !== undefined) {
-                query = query.where(excludeBlockedAuthors(blockerId));
-            }
-            if (tag === undefined) {
-                return query.execute();
-            }
-            // The planner does not carry an inequality across a join, so both indexes are given the bound.
-            return query
-                .innerJoin('postTags', 'postSequence', 'sequence')
-                .where('tag', '=', tag)
-                .where('postSequence', '<', upperBound)
-                .execute();
-        },
+        findById: (id) =>
+            database.selectFrom('posts').selectAll().select(AUTHOR_NICKNAME).where('id', '=', id).executeTakeFirst(),
+        listPage: (filter, range) => selectPostPage(database, filter, range),
         listByAuthor: (authorId) =>
             database.selectFrom('posts').select('id').where('authorId', '=', authorId).execute(),
         async insert(post) {

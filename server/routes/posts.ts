@@ -21,6 +21,8 @@ export function registerPostRoutes(api: Api, context: Context): void {
             querystring: feedQuerySchema,
             response: { 200: postPageSchema },
         },
+        // The busiest route skips response validation: its rows hold only public fields, validated when written.
+        serializerCompiler: () => JSON.stringify,
         handler: async (request) => listFeed(context, await authenticateReader(context, request), request.query),
     });
 

@@ -6,7 +6,7 @@ import type { PageRange, Sequenced } from './paging';
 export type PostRow = Omit<Post, 'authorNickname'>;
 export type CommentRow = Omit<Comment, 'authorNickname'>;
 
-interface PostFilter {
+export interface PostFilter {
     status: ContentStatus;
     tag?: string;
     /** Excludes the authors whom this member blocks. */
