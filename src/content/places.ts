@@ -22,8 +22,3 @@ export function findPlace({
 export function isAbroad(timeZone: string): boolean {
     return !KOREAN_TIME_ZONES.includes(timeZone);
 }
-
-/** The main city of `timeZone`: the first preset in it. */
-export function findPlaceInZone(timeZone: string | null): Place | undefined {
-    return listPlaces().find((place) => place.timeZone === timeZone);
-}

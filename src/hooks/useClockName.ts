@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { findPlaceInZone } from '@/content/places';
+import { findPlaceInZone } from '@/content/zonePlace';
 import { DEFAULT_TIME_ZONE } from '@/engine';
 import { useLanguage } from './useLanguage';
 

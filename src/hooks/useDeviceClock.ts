@@ -1,5 +1,5 @@
 import { useCalendars } from 'expo-localization';
-import { findPlaceInZone } from '@/content/places';
+import { findPlaceInZone } from '@/content/zonePlace';
 import { type ClockSettings, DEFAULT_LONGITUDE } from '@/engine';
 import { useSetting } from './useSettings';
 

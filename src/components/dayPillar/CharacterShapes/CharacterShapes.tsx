@@ -1,24 +1,30 @@
 import { useTranslation } from 'react-i18next';
+import TermButton from '@/components/terms/TermButton/TermButton';
 import TermChip from '@/components/terms/TermChip/TermChip';
-import TermTile from '@/components/terms/TermTile/TermTile';
 import AppText from '@/components/ui/AppText/AppText';
 import ChipGroup from '@/components/ui/ChipGroup/ChipGroup';
+import { formatCharacter, getCharacterKey } from '@/content/characters';
 import { analyseDayPillar, type Pillar } from '@/engine';
+import { styles } from './CharacterShapes.styles';
 
-const TILE_SIZE = 32;
 const CHARACTER_KINDS = ['stem', 'branch'] as const;
 
 interface CharacterShapesProps {
     pillar: Pillar;
 }
 
+/** The shapes are those of the hanja, so the characters ignore the script setting. */
 export default function CharacterShapes({ pillar }: CharacterShapesProps) {
     const { t } = useTranslation('dayPillar');
     const { shapes } = analyseDayPillar(pillar);
 
     return CHARACTER_KINDS.map((kind) => (
         <ChipGroup key={kind}>
-            <TermTile kind={kind} index={pillar[kind]} size={TILE_SIZE} />
+            <TermButton concept={{ key: getCharacterKey(kind, pillar[kind]) }}>
+                <AppText isDense style={styles.glyph}>
+                    {formatCharacter(kind, pillar[kind], 'hanja')}
+                </AppText>
+            </TermButton>
             {shapes[kind].map((shape) => (
                 <TermChip key={shape} concept={{ key: `shape.${shape}` }} />
             ))}

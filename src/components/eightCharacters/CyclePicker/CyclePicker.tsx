@@ -7,6 +7,7 @@ import { getTermTitle } from '@/content/glossary';
 import { listPillarsOfStem, type Pillar, replaceStem, STEMS } from '@/engine';
 import { useLanguage } from '@/hooks/useLanguage';
 import PillarOptions from '../PillarOptions/PillarOptions';
+import { styles } from './CyclePicker.styles';
 
 const TILE_SIZE = 34;
 
@@ -34,6 +35,7 @@ export default function CyclePicker({ value, onChange }: CyclePickerProps) {
                 value={value.stem}
                 onChange={(stem) => onChange(replaceStem(value, stem))}
             />
+            <View style={styles.divider} />
             <PillarOptions
                 label={t('options.pillar')}
                 pillars={listPillarsOfStem(value.stem)}

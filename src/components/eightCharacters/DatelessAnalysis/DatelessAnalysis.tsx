@@ -2,6 +2,8 @@ import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import StarList from '@/components/chart/StarList/StarList';
+import ClimateSection from '@/components/climate/ClimateSection/ClimateSection';
+import ElementSection from '@/components/elements/ElementSection/ElementSection';
 import StudyNotice from '@/components/terms/StudyNotice/StudyNotice';
 import Card from '@/components/ui/Card/Card';
 import ListRow from '@/components/ui/ListRow/ListRow';
@@ -34,6 +36,8 @@ export default memo(function DatelessAnalysis({ analysis }: DatelessAnalysisProp
                     onPress={() => router.push(`/day-pillar/${getSexagenaryIndex(pillars.day)}`)}
                 />
             </Card>
+            <ElementSection pillars={pillars} />
+            <ClimateSection pillars={pillars} />
             <StudyNotice />
         </>
     );

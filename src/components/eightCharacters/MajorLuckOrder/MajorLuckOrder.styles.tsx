@@ -4,5 +4,5 @@ import { Spacing } from '@/Theme';
 export const styles = StyleSheet.create({
     grid: { flexDirection: 'row-reverse', flexWrap: 'wrap', rowGap: Spacing.gutter },
     cell: { width: '20%', alignItems: 'center' },
-    tenGod: { flexGrow: 1, alignSelf: 'stretch', marginTop: 2 },
+    tenGod: { flexGrow: 1, alignSelf: 'stretch', marginTop: 2, paddingHorizontal: Spacing.tight },
 });
