@@ -4,6 +4,10 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.gidung';
 const BACKGROUND_COLOR = '#1E1E1E';
+const LOCATION_PURPOSE = {
+    en: 'Gidung reads the direction your phone faces to turn the compass. Your location is not stored or sent.',
+    ko: '나침반을 돌리기 위해 휴대폰이 향한 방향을 읽습니다. 위치는 저장하거나 전송하지 않습니다.',
+};
 const PASSKEY_DOMAIN = process.env.EXPO_PUBLIC_PASSKEY_DOMAIN;
 
 /** AsyncStorage caps its Android database at 6 MB by default. A library at its limits needs about 50 MB. */
@@ -27,7 +31,13 @@ const config: ExpoConfig = {
     userInterfaceStyle: 'dark',
     backgroundColor: BACKGROUND_COLOR,
     icon: './assets/icons/icon.png',
-    locales: { ko: { ios: { CFBundleDisplayName: '기둥' }, android: { app_name: '기둥' } } },
+    locales: {
+        en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.en } },
+        ko: {
+            ios: { CFBundleDisplayName: '기둥', NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.ko },
+            android: { app_name: '기둥' },
+        },
+    },
     ios: {
         bundleIdentifier: APPLICATION_ID,
         supportsTablet: true,
@@ -49,6 +59,14 @@ const config: ExpoConfig = {
     plugins: [
         'expo-router',
         ['expo-secure-store', { faceIDPermission: false }],
+        [
+            'expo-location',
+            {
+                locationWhenInUsePermission: LOCATION_PURPOSE.en,
+                locationAlwaysAndWhenInUsePermission: false,
+                locationAlwaysPermission: false,
+            },
+        ],
         ['expo-localization', { supportedLocales: ['en', 'ko'] }],
         [
             'expo-splash-screen',

@@ -34,6 +34,8 @@ export const ClimateColors = {
     wetness: { negative: '#F2C94C', positive: '#5FD0D0' },
 } as const;
 
+export const CompassColors = { natal: Colors.text, period: '#5FD0D0' } as const;
+
 export const Radii = { card: 15, button: 20, tile: 10, input: 7 } as const;
 
 export const FontSizes = { title: 20, subtitle: 15, reading: 15, body: 13, caption: 11, micro: 10 } as const;

@@ -3,6 +3,7 @@ import type { Services } from '@/services/Services';
 import { browserAuthenticator } from './browserAuthenticator';
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFileExchange } from './browserFileExchange';
+import { browserHeadingSensor } from './browserHeadingSensor';
 import { indexedDbStorage } from './indexedDbStorage';
 import { localTokenStorage } from './localTokenStorage';
 import { showDomToast } from './showDomToast';
@@ -15,6 +16,7 @@ export const browserServices: Services = {
     network: expoNetworkMonitor,
     operatorContact: 'operator@example.com',
     passkeys: browserAuthenticator,
+    headingSensor: browserHeadingSensor,
     storage: indexedDbStorage,
     tokenStorage: localTokenStorage,
     showToast: showDomToast,

@@ -56,6 +56,13 @@ export {
 } from './luck/calendarMonth';
 export { type HourlyLuck, listHourlyLuck } from './luck/hourlyLuck';
 export { computePillarsAt, type MomentPillars } from './time/moment';
+export {
+    findAdjacentInstant,
+    findPeriodSpan,
+    getMiddayInstant,
+    getMiddleDate,
+    type PeriodSpan,
+} from './luck/periodSpan';
 
 // A chart from eight characters.
 export { type HourPillarOption, listHourPillarOptions, listMonthPillarOptions } from './calendar/pillarOptions';

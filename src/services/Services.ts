@@ -2,6 +2,7 @@ import type { DateTimePicker } from './DateTimePicker';
 import type { FileExchange } from './FileExchange';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { PasskeyAuthenticator } from './passkeys/PasskeyAuthenticator';
+import type { HeadingSensor } from './HeadingSensor';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { TokenStorage } from './storage/TokenStorage';
 
@@ -15,6 +16,7 @@ export interface Services {
     /** How members reach whoever runs the server; `null` when the build names nobody. */
     operatorContact: string | null;
     passkeys: PasskeyAuthenticator;
+    headingSensor: HeadingSensor;
     storage: KeyValueStorage;
     tokenStorage: TokenStorage;
     showToast: (message: string) => void;

@@ -8,6 +8,9 @@ export const DOT_SIZE: Size = { width: 14, height: 14 };
 
 const PLANE_PADDING = 16;
 const CLEARANCE = 3;
+const DOT_CORE_SIZE: Size = { width: 6, height: 6 };
+/** The fractions of a leader line at which it is tested against an obstacle. */
+const LEADER_SAMPLES = [0.15, 0.3, 0.45, 0.6, 0.75, 0.9];
 
 /** Offsets of a label's centre from its dot, nearest first. */
 const LABEL_OFFSETS = [24, 36, 50, 62, 76, 92, 110].flatMap((distance) =>
@@ -16,7 +19,7 @@ const LABEL_OFFSETS = [24, 36, 50, 62, 76, 92, 110].flatMap((distance) =>
 
 interface Box extends Point, Size {}
 
-export interface PlaneMarker {
+interface PlaneMarker {
     name: ClimateFactor['name'] | 'total';
     warmth: number;
     wetness: number;
@@ -39,12 +42,41 @@ function areApart(first: Box, second: Box): boolean {
     );
 }
 
-function findLabelCentre(dot: Point, obstacles: Box[], width: number): Point {
-    const freeCentres = LABEL_OFFSETS.map(({ distance, bearing }) => getPolarPoint(dot, distance, bearing))
+function isLeaderClear(dot: Point, labelCentre: Point, obstacle: Box): boolean {
+    return LEADER_SAMPLES.every((ratio) => {
+        const x = dot.x + (labelCentre.x - dot.x) * ratio;
+        const y = dot.y + (labelCentre.y - dot.y) * ratio;
+        return areApart({ x, y, width: 0, height: 0 }, obstacle);
+    });
+}
+
+/** The label centres for `dot`, nearest first, that lie in the plot and keep the label and its leader off `dots`. */
+function listCandidates(dot: Point, dots: Point[], width: number): Box[] {
+    const distinctDots = dots.filter((other) => Math.hypot(other.x - dot.x, other.y - dot.y) > DOT_SIZE.width / 2);
+    return LABEL_OFFSETS.map(({ distance, bearing }) => ({ ...getPolarPoint(dot, distance, bearing), ...LABEL_SIZE }))
         .filter(({ x }) => Math.abs(x - width / 2) <= (width - LABEL_SIZE.width) / 2 - CLEARANCE)
         .filter(({ y }) => Math.abs(y - PLANE_HEIGHT / 2) <= (PLANE_HEIGHT - LABEL_SIZE.height) / 2 - CLEARANCE)
-        .filter((centre) => obstacles.every((obstacle) => areApart({ ...centre, ...LABEL_SIZE }, obstacle)));
-    return freeCentres[0];
+        .filter((label) => dots.every((other) => areApart(label, { ...other, ...DOT_SIZE })))
+        .filter((label) => distinctDots.every((other) => isLeaderClear(dot, label, { ...other, ...DOT_CORE_SIZE })));
+}
+
+/** A label for each of `dots`, found by backtracking, such that no label covers another or another's leader. */
+function placeLabels(dots: Point[], candidates: Box[][], placed: Box[] = []): Box[] | null {
+    if (placed.length === dots.length) {
+        return placed;
+    }
+    const dot = dots[placed.length];
+    for (const label of candidates[placed.length]) {
+        const isFree = placed.every(
+            (other, index) =>
+                areApart(label, other) && isLeaderClear(dot, label, other) && isLeaderClear(dots[index], other, label),
+        );
+        const labels = isFree ? placeLabels(dots, candidates, [...placed, label]) : null;
+        if (labels) {
+            return labels;
+        }
+    }
+    return null;
 }
 
 /** A dot at the exact value of each factor and of the total, with a label at the nearest free position. */
@@ -59,10 +91,8 @@ export function layOutPlane({ warmth, wetness }: Climate, width: number): PlaneM
     values.push({ name: 'total', warmth: warmth.score, wetness: wetness.score });
 
     const dots = values.map((value) => toPlanePoint(value.warmth, value.wetness, width));
-    const obstacles: Box[] = dots.map((dot) => ({ ...dot, ...DOT_SIZE }));
-    return values.map((value, index) => {
-        const labelCentre = findLabelCentre(dots[index], obstacles, width);
-        obstacles.push({ ...labelCentre, ...LABEL_SIZE });
-        return { ...value, dot: dots[index], labelCentre };
-    });
+    const candidates = dots.map((dot) => listCandidates(dot, dots, width));
+    // Only a window narrower than any phone has no solution; the labels then sit on their dots.
+    const labelCentres = placeLabels(dots, candidates) ?? dots;
+    return values.map((value, index) => ({ ...value, dot: dots[index], labelCentre: labelCentres[index] }));
 }

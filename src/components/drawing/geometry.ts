@@ -16,6 +16,12 @@ export function getPolarPoint(centre: Point, radius: number, bearing: number): P
     return { x: centre.x + radius * Math.sin(radians), y: centre.y - radius * Math.cos(radians) };
 }
 
+/** The clockwise turn between two bearings, from −180 to 180 degrees. */
+export function getShortestTurn(fromBearing: number, toBearing: number): number {
+    const turn = toBearing - fromBearing;
+    return turn - 360 * Math.round(turn / 360);
+}
+
 export function formatPoint({ x, y }: Point): string {
     return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }

@@ -7,6 +7,7 @@ export const SCORE_TICKS = [1, 4, 7, 10];
 const MIN_SCORE = 1;
 const MAX_SCORE = 10;
 const PLOT_PADDING = 11;
+const COLUMN_PADDING = 3;
 const MAX_LANE_WIDTH = 8;
 
 export function toPlotY(score: number): number {
@@ -15,7 +16,7 @@ export function toPlotY(score: number): number {
 
 /** The points of each line. Each line has its own lane within a column, so equal scores sit side by side. */
 export function layOutLines(seriesList: readonly StrengthSeries[], columnWidth: number): Point[][] {
-    const laneWidth = Math.min(MAX_LANE_WIDTH, columnWidth / (seriesList.length + 0.5));
+    const laneWidth = Math.min(MAX_LANE_WIDTH, (columnWidth - 2 * COLUMN_PADDING) / seriesList.length);
     return seriesList.map(({ points }, lane) => {
         const laneOffset = (lane - (seriesList.length - 1) / 2) * laneWidth;
         return points.map(({ score }, column) => ({ x: (column + 0.5) * columnWidth + laneOffset, y: toPlotY(score) }));

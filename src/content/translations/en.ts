@@ -17,3 +17,4 @@ export { default as account } from '@assets/data/translations/en/account.json';
 export { default as community } from '@assets/data/translations/en/community.json';
 export { default as errors } from '@assets/data/translations/en/errors.json';
 export { default as policies } from '@assets/data/translations/en/policies.json';
+export { default as compass } from '@assets/data/translations/en/compass.json';

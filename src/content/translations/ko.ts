@@ -17,3 +17,4 @@ export { default as account } from '@assets/data/translations/ko/account.json';
 export { default as community } from '@assets/data/translations/ko/community.json';
 export { default as errors } from '@assets/data/translations/ko/errors.json';
 export { default as policies } from '@assets/data/translations/ko/policies.json';
+export { default as compass } from '@assets/data/translations/ko/compass.json';

@@ -46,7 +46,7 @@ export { sumElementShares, type ElementTotals } from './elementDistribution';
 export { getImagerySetting, type ImagerySetting, type Light, type Season } from './imagery';
 
 // Compass
-export { MOUNTAINS, TRIGRAMS, type Mountain } from './compass/mountains';
+export { getMountainAt, MOUNTAIN_DEGREES, MOUNTAINS, TRIGRAMS, type Mountain } from './compass/mountains';
 export type { CompassMarker } from './compass/markers';
 export { getNatalMarkers } from './compass/natalMarkers';
 export { getPeriodMarkers } from './compass/periodMarkers';

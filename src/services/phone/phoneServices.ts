@@ -6,6 +6,7 @@ import { createPhoneFileExchange } from './createPhoneFileExchange';
 import { createNativeAuthenticator } from './createNativeAuthenticator';
 import { phoneDateTimePicker } from './phoneDateTimePicker';
 import { secureTokenStorage } from './secureTokenStorage';
+import { phoneHeadingSensor } from './phoneHeadingSensor';
 
 export const phoneServices: Services = {
     backendUrl: process.env.EXPO_PUBLIC_BACKEND_URL || null,
@@ -14,6 +15,7 @@ export const phoneServices: Services = {
     network: expoNetworkMonitor,
     operatorContact: process.env.EXPO_PUBLIC_OPERATOR_CONTACT || null,
     passkeys: createNativeAuthenticator(process.env.EXPO_PUBLIC_PASSKEY_DOMAIN),
+    headingSensor: phoneHeadingSensor,
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,
     showToast: (message) => Toast.show(message, Toast.LONG),

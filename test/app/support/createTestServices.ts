@@ -11,6 +11,10 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
         network: createTestNetwork(),
         operatorContact: null,
         passkeys: { isSupported: () => true, createCredential: jest.fn(), getCredential: jest.fn() },
+        headingSensor: {
+            requestPermission: jest.fn(async () => true),
+            watchHeading: jest.fn(async () => ({ remove: jest.fn() })),
+        },
         storage: createMemoryStorage(),
         tokenStorage: createMemoryTokenStorage(),
         showToast: jest.fn(),

@@ -11,5 +11,8 @@ export const styles = StyleSheet.create({
         borderWidth: 1,
         borderColor: 'transparent',
     },
+    tick: { paddingHorizontal: 2, borderRadius: Radii.input },
+    currentTick: { backgroundColor: Colors.text },
+    currentText: { color: Colors.screen },
     selected: { borderColor: Colors.accent },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import CharacterText from '@/components/terms/CharacterText/CharacterText';
 import AppText from '@/components/ui/AppText/AppText';
 import Touchable from '@/components/ui/Touchable/Touchable';
@@ -43,16 +44,13 @@ export default function GraphColumn({ column, width, isSelected, onPress }: Grap
             onPress={onPress}
             style={[styles.column, isSelected && styles.selected, { width }]}
         >
-            <AppText variant="caption" tone={isCurrent ? 'primary' : 'secondary'} allowFontScaling={false}>
-                {width < MIN_FULL_TICK_WIDTH ? shortTick : tick}
-            </AppText>
+            <View style={[styles.tick, isCurrent && styles.currentTick]}>
+                <AppText variant="micro" allowFontScaling={false} style={isCurrent && styles.currentText}>
+                    {width < MIN_FULL_TICK_WIDTH ? shortTick : tick}
+                </AppText>
+            </View>
             <CharacterText characters={[{ kind: 'stem', index: pillar.stem }]} fontSize={FontSizes.body} />
             <CharacterText characters={[{ kind: 'branch', index: pillar.branch }]} fontSize={FontSizes.body} />
-            {isCurrent && (
-                <AppText variant="caption" allowFontScaling={false}>
-                    {t('now')}
-                </AppText>
-            )}
         </Touchable>
     );
 }

@@ -1,4 +1,4 @@
-import { BRANCHES, STEMS } from '../../sexagenary';
+import { BRANCHES, floorMod, STEMS } from '../../sexagenary';
 
 export const MOUNTAIN_DEGREES = 15;
 export const SECTOR_DEGREES = 45;
@@ -31,3 +31,8 @@ export const MOUNTAINS: readonly Mountain[] = [...MOUNTAIN_HANJA].map((hanja, in
     const sector = TRIGRAMS[Math.round(bearing / SECTOR_DEGREES) % TRIGRAMS.length];
     return { hanja, category: getCategory(hanja), bearing, sector };
 });
+
+/** The mountain that spans `bearing`, which may be any number of degrees. */
+export function getMountainAt(bearing: number): Mountain {
+    return MOUNTAINS[floorMod(Math.round(bearing / MOUNTAIN_DEGREES), MOUNTAINS.length)];
+}

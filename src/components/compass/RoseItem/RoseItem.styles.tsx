@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+    item: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+    decorative: { pointerEvents: 'none' },
+});
