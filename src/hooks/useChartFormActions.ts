@@ -19,7 +19,7 @@ function buildProfile(result: ChartFormResult, savedProfile: ChartProfile | unde
 
 /** The three ways out of the chart form: save, delete and discard. `savedProfile` is `undefined` for a new chart. */
 export function useChartFormActions(savedProfile: ChartProfile | undefined, hasUnsavedChanges: boolean) {
-    const { t } = useTranslation(['chartInput', 'common']);
+    const { t } = useTranslation(['chartInput', 'common', 'library']);
     const dispatch = useAppDispatch();
     const router = useRouter();
     const goBack = useGoBack(savedProfile ? `/chart/${savedProfile.id}` : '/');
@@ -84,8 +84,8 @@ export function useChartFormActions(savedProfile: ChartProfile | undefined, hasU
 
     async function deleteAndLeave({ id, name }: ChartProfile): Promise<void> {
         const isConfirmed = await requestConfirmation({
-            title: t('delete.title'),
-            message: t('delete.message', { name }),
+            title: t('library:delete.title'),
+            message: t('library:delete.message', { name }),
             confirmLabel: t('common:delete'),
             isDestructive: true,
         });
@@ -93,7 +93,7 @@ export function useChartFormActions(savedProfile: ChartProfile | undefined, hasU
             // Leaving first keeps the chart's screens from showing "Chart not found" on their way out.
             disableDiscardGuard();
             router.dismissTo('/');
-            await dispatch(deleteChart(id)).catch(() => showToast(t('deleteFailed')));
+            await dispatch(deleteChart(id)).catch(() => showToast(t('library:delete.failed')));
         }
     }
 
