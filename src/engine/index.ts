@@ -41,6 +41,7 @@ export {
     type LuckDirection,
     type LuckTimeline,
     type MajorLuck,
+    YEARS_PER_PERIOD,
 } from './luck/majorLuck';
 export { listMonthlyLuck, type MonthlyLuck } from './luck/monthlyLuck';
 export { getYearlyLuck, listYearlyLuck, listYearsBeforeMajorLuck, type YearlyLuck } from './luck/yearlyLuck';

@@ -5,6 +5,7 @@ export { default as calendar } from '@assets/data/translations/en/calendar.json'
 export { default as chart } from '@assets/data/translations/en/chart.json';
 export { default as chartInput } from '@assets/data/translations/en/chartInput.json';
 export { default as common } from '@assets/data/translations/en/common.json';
+export { default as compare } from '@assets/data/translations/en/compare.json';
 export { default as concept } from '@assets/data/translations/en/concept.json';
 export { default as dayPillar } from '@assets/data/translations/en/dayPillar.json';
 export { default as eightCharacters } from '@assets/data/translations/en/eightCharacters.json';

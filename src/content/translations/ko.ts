@@ -5,6 +5,7 @@ export { default as calendar } from '@assets/data/translations/ko/calendar.json'
 export { default as chart } from '@assets/data/translations/ko/chart.json';
 export { default as chartInput } from '@assets/data/translations/ko/chartInput.json';
 export { default as common } from '@assets/data/translations/ko/common.json';
+export { default as compare } from '@assets/data/translations/ko/compare.json';
 export { default as concept } from '@assets/data/translations/ko/concept.json';
 export { default as dayPillar } from '@assets/data/translations/ko/dayPillar.json';
 export { default as eightCharacters } from '@assets/data/translations/ko/eightCharacters.json';

@@ -31,6 +31,7 @@ export { readPillar, type PillarReading } from './readPillar';
 export { findLuckInteractions, type LuckInteractions } from './luckInteractions';
 export { computeStrengthSeries, type StrengthPoint, type StrengthSeries } from './strengthSeries';
 export { compareCharts, type ChartComparison, type ComparedPosition } from './compareCharts';
+export { groupComparedRelations, type ComparedRelationGroup } from './groupComparedRelations';
 
 // The day pillar
 export { analyseDayPillar, type DayPillarAnalysis, type HiddenStemReading } from './dayPillar';

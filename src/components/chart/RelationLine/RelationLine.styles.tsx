@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { Colors, Radii, RelationColors, Sizes } from '@/Theme';
+import { Colors, Radii, Sizes } from '@/Theme';
 import { NODE_WIDTH } from '../RelationLines/relationLayout';
 
 export const styles = StyleSheet.create({
     line: { position: 'absolute', height: Sizes.denseTouchTarget, justifyContent: 'center' },
-    stroke: { position: 'absolute', height: 1.5, backgroundColor: RelationColors.harmony },
-    conflict: { backgroundColor: RelationColors.conflict },
+    stroke: { position: 'absolute', height: 1.5 },
     node: { position: 'absolute', width: NODE_WIDTH, alignItems: 'center', backgroundColor: Colors.card },
     label: {
         position: 'absolute',

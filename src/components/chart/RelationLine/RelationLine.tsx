@@ -4,15 +4,14 @@ import TermButton from '@/components/terms/TermButton/TermButton';
 import { getColumnKey } from '@/content/chartColumns';
 import { createRelationConcept } from '@/content/concepts';
 import { getTermTitle } from '@/content/glossary';
-import type { Relation, RelationKind } from '@/engine';
+import { getRelationColor } from '@/content/relationColor';
+import type { Relation } from '@/engine';
 import { useLanguage } from '@/hooks/useLanguage';
 import { FontSizes, Sizes } from '@/Theme';
 import type { ColumnLabel } from '@/types/chartColumn';
 import CellText from '../CellText/CellText';
 import { getSpanWidth, type LineLayout, NODE_WIDTH, type Span } from '../RelationLines/relationLayout';
 import { styles } from './RelationLine.styles';
-
-const CONFLICT_KINDS: RelationKind[] = ['stemControl', 'clash', 'punishment', 'break', 'harm'];
 
 interface RelationLineProps {
     relation: Relation<ColumnLabel>;
@@ -38,7 +37,7 @@ export default function RelationLine({ relation, name, layout }: RelationLinePro
                 { top: rowIndex * Sizes.denseTouchTarget, left: bounds.left, width: getSpanWidth(bounds) },
             ]}
         >
-            <View style={[styles.stroke, CONFLICT_KINDS.includes(relation.kind) && styles.conflict, toFrame(stroke)]} />
+            <View style={[styles.stroke, { backgroundColor: getRelationColor(relation.kind) }, toFrame(stroke)]} />
             {nodeCenters.map((center, index) => (
                 <View key={index} style={[styles.node, { left: center - NODE_WIDTH / 2 - bounds.left }]}>
                     <CharacterText
