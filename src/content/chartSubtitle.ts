@@ -2,6 +2,9 @@ import type { TFunction } from 'i18next';
 import { type Birth, toLunar, toSolarDate } from '@/engine';
 import { formatDate } from './dateFormat';
 
+/** The no-break space keeps the dot from starting a line. */
+const SEPARATOR = '\u00A0· ';
+
 /** The gender, the birth as it was entered, and its date in the other calendar. */
 export function formatChartSubtitle(birth: Birth, t: TFunction<['chart', 'common']>): string {
     const solarDate = toSolarDate(birth.birthDate, birth.calendarType);
@@ -14,5 +17,5 @@ export function formatChartSubtitle(birth: Birth, t: TFunction<['chart', 'common
     const birthParts = birth.birthTime
         ? [`${enteredDate} ${birth.birthTime}`]
         : [enteredDate, t('subtitle.hourUnknown')];
-    return [t(`common:gender.${birth.gender}`), ...birthParts, otherDate].join(' · ');
+    return [t(`common:gender.${birth.gender}`), ...birthParts, otherDate].join(SEPARATOR);
 }

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import type { Birth, CivilDateTime, CloseCall, RatHourRule } from '@/engine';
+import type { Birth, CloseCall, RatHourRule } from '@/engine';
 import type { Concept } from '@/types/concept';
-import type { Language } from '@/types/settings';
-import { formatDateTime, formatTime } from './dateFormat';
+import { formatTime, formatTimeWithSeconds } from './dateFormat';
 import { getTermTitle } from './glossary';
-import { formatDuration, formatShift } from './timeText';
+import { formatDuration, formatSignedDuration, formatTermTime } from './working/timeFormat';
+import type { Wording } from './working/wording';
 
 type Translate = TFunction<['chart', 'settings']>;
 
@@ -16,42 +16,44 @@ interface CloseCallText {
     conditions: [own: string, alternative: string];
 }
 
-function describeDistance(distanceMs: number, t: Translate): string {
+function describeDistance(distanceMs: number, wording: Wording, t: Translate): string {
     if (distanceMs === 0) {
         return t('closeCall.distance.exact');
     }
-    return t(`closeCall.distance.${distanceMs < 0 ? 'before' : 'after'}`, { duration: formatDuration(distanceMs, t) });
+    return t(`closeCall.distance.${distanceMs < 0 ? 'before' : 'after'}`, {
+        duration: formatDuration(distanceMs, wording),
+    });
 }
 
-function describeSides(boundary: CivilDateTime, distanceMs: number, t: Translate): CloseCallText['conditions'] {
-    const time = formatTime(boundary);
+function describeSides(time: string, distanceMs: number, t: Translate): CloseCallText['conditions'] {
     const before = t('closeCall.before', { time });
     const after = t('closeCall.from', { time });
     return distanceMs < 0 ? [before, after] : [after, before];
 }
 
-export function describeCloseCall(call: CloseCall, birth: Birth, language: Language, t: Translate): CloseCallText {
+export function describeCloseCall(call: CloseCall, birth: Birth, wording: Wording, t: Translate): CloseCallText {
     const subject = { type: 'correctedTime', birth } as const;
-    const distance = describeDistance(call.distanceMs, t);
+    const distance = describeDistance(call.distanceMs, wording, t);
 
     switch (call.cause) {
         case 'hourBoundary':
             return {
                 concept: { key: 'time.correctedTime', subject },
                 explanation: t('closeCall.hourBoundary', { distance, time: formatTime(call.boundary) }),
-                conditions: describeSides(call.boundary, call.distanceMs, t),
+                conditions: describeSides(formatTime(call.boundary), call.distanceMs, t),
             };
         case 'jeol':
         case 'jeolOnDate': {
             const { id, localDateTime } = call.jeol;
-            const term = getTermTitle(`solarTerm.${id}`, language);
+            const term = getTermTitle(`solarTerm.${id}`, wording.language);
+            const time = formatTimeWithSeconds(localDateTime);
             return {
                 concept: { key: `solarTerm.${id}`, subject: { type: 'pillar', birth, position: 'month' } },
                 explanation:
                     call.cause === 'jeol'
-                        ? t('closeCall.jeol', { term, distance, dateTime: formatDateTime(localDateTime) })
-                        : t('closeCall.jeolOnDate', { term, time: formatTime(localDateTime) }),
-                conditions: describeSides(localDateTime, call.distanceMs, t),
+                        ? t('closeCall.jeol', { term, distance, dateTime: formatTermTime(call.jeol) })
+                        : t('closeCall.jeolOnDate', { term, time }),
+                conditions: describeSides(time, call.distanceMs, t),
             };
         }
         case 'trueSolar': {
@@ -59,7 +61,7 @@ export function describeCloseCall(call: CloseCall, birth: Birth, language: Langu
             const correctionMs = call.trueSolar ? call.distanceMs : -call.distanceMs;
             return {
                 concept: { key: 'time.trueSolarTime', subject },
-                explanation: t('closeCall.trueSolar', { shift: formatShift(correctionMs, t) }),
+                explanation: t('closeCall.trueSolar', { shift: formatSignedDuration(correctionMs, wording) }),
                 conditions: [describeSetting(birth.trueSolar), describeSetting(call.trueSolar)],
             };
         }

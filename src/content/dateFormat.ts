@@ -14,6 +14,10 @@ export function formatTime({ hour, minute }: Pick<CivilDateTime, 'hour' | 'minut
     return `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
 }
 
+export function formatTimeWithSeconds(dateTime: CivilDateTime): string {
+    return `${formatTime(dateTime)}:${padTwoDigits(dateTime.second)}`;
+}
+
 export function formatDateTime(dateTime: CivilDateTime): string {
     return `${formatDate(dateTime)} ${formatTime(dateTime)}`;
 }

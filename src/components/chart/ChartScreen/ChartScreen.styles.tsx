@@ -3,5 +3,4 @@ import { Spacing } from '@/Theme';
 
 export const styles = StyleSheet.create({
     links: { gap: 0, paddingVertical: Spacing.small },
-    notice: { textAlign: 'center' },
 });

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import ChartTabScreen from '@/components/chartTabs/ChartTabScreen/ChartTabScreen';
-import AppText from '@/components/ui/AppText/AppText';
+import StudyNotice from '@/components/terms/StudyNotice/StudyNotice';
 import Card from '@/components/ui/Card/Card';
 import ListRow from '@/components/ui/ListRow/ListRow';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
@@ -45,9 +45,7 @@ export default function ChartScreen() {
                         onPress={() => router.push(`/compare/${profile.id}`)}
                     />
                 </Card>
-                <AppText variant="caption" tone="secondary" style={styles.notice}>
-                    {t('common:studyNotice')}
-                </AppText>
+                <StudyNotice />
             </ScrollBody>
             {isLuckBesideChart && <LuckDock />}
         </ChartTabScreen>

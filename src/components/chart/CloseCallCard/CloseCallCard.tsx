@@ -7,7 +7,7 @@ import Card from '@/components/ui/Card/Card';
 import { describeCloseCall } from '@/content/closeCallText';
 import type { CloseCall } from '@/engine';
 import { useCurrentChart } from '@/hooks/useCurrentChart';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useWording } from '@/hooks/useWording';
 import CandidatePillars from '../CandidatePillars/CandidatePillars';
 import { styles } from './CloseCallCard.styles';
 
@@ -17,9 +17,9 @@ interface CloseCallCardProps {
 
 export default function CloseCallCard({ call }: CloseCallCardProps) {
     const { t } = useTranslation(['chart', 'settings']);
-    const language = useLanguage();
+    const wording = useWording();
     const { profile, chart } = useCurrentChart();
-    const { concept, explanation, conditions } = describeCloseCall(call, profile, language, t);
+    const { concept, explanation, conditions } = describeCloseCall(call, profile, wording, t);
     const [ownCondition, alternativeCondition] = conditions;
 
     return (

@@ -17,5 +17,5 @@ export const styles = StyleSheet.create({
     currentLabels: { backgroundColor: Colors.text },
     currentText: { color: Colors.screen },
     // Takes up the difference between one-line and two-line names, so that the tiles of a strip align.
-    flexibleRow: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 3 },
+    flexibleRow: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 6 },
 });

@@ -35,20 +35,26 @@ export default memo(function LuckDetailRow({ label, pillar }: ChartColumn<LuckCo
             style={styles.row}
         >
             <RowHeading label={label} />
-            {pillar ? (
-                PARTS.map((part) => (
-                    <TermButton key={part} concept={{ key: getCharacterKey(part, pillar[part]) }} style={styles.tile}>
-                        <Tile kind={part} index={pillar[part]} size={TILE_SIZE} />
-                    </TermButton>
-                ))
-            ) : (
-                <AppText variant="caption" tone="secondary" isDense>
-                    {t('luck.beforeFirstPeriod')}
-                </AppText>
-            )}
+            <View style={styles.pillar}>
+                {pillar ? (
+                    PARTS.map((part) => (
+                        <TermButton
+                            key={part}
+                            concept={{ key: getCharacterKey(part, pillar[part]) }}
+                            style={styles.tile}
+                        >
+                            <Tile kind={part} index={pillar[part]} size={TILE_SIZE} />
+                        </TermButton>
+                    ))
+                ) : (
+                    <AppText variant="caption" tone="secondary" isDense>
+                        {t('luck.beforeFirstPeriod')}
+                    </AppText>
+                )}
+            </View>
             {concepts?.map((concept, index) => (
                 <TermButton key={index} concept={concept} style={styles.term}>
-                    <CellText variant={language === 'ko' ? 'body' : 'micro'}>
+                    <CellText variant={language === 'ko' ? 'caption' : 'micro'}>
                         {getTermShortTitle(concept.key, language)}
                     </CellText>
                 </TermButton>

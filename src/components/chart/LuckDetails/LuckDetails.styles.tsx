@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Colors, Radii, Spacing } from '@/Theme';
+import { TERM_COLUMN_WIDTH } from '../LuckDetailRow/LuckDetailRow.styles';
 
 export const styles = StyleSheet.create({
     panel: {
@@ -10,4 +11,7 @@ export const styles = StyleSheet.create({
         borderRadius: Radii.tile,
         backgroundColor: Colors.bar,
     },
+    headings: { flexDirection: 'row', alignItems: 'center' },
+    title: { flex: 1 },
+    termColumn: { width: TERM_COLUMN_WIDTH },
 });

@@ -3,9 +3,12 @@ import { View } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
 import { formatDateTime } from '@/content/dateFormat';
 import { useSelectedLuck } from '@/hooks/useSelectedLuck';
+import CellText from '../CellText/CellText';
 import FactRow from '../FactRow/FactRow';
 import LuckDetailRow from '../LuckDetailRow/LuckDetailRow';
 import { styles } from './LuckDetails.styles';
+
+const TERM_COLUMNS = ['stem', 'branch', 'lifeStage', 'twelveStar'] as const;
 
 /** The terms of the selected periods. A luck cell is one control, so its terms are opened from here. */
 export default function LuckDetails() {
@@ -14,9 +17,16 @@ export default function LuckDetails() {
 
     return (
         <View style={styles.panel}>
-            <AppText role="heading" isBold>
-                {t('luck.selected')}
-            </AppText>
+            <View style={styles.headings}>
+                <AppText role="heading" isBold isDense style={styles.title}>
+                    {t('luck.selected')}
+                </AppText>
+                {TERM_COLUMNS.map((column) => (
+                    <View key={column} style={styles.termColumn}>
+                        <CellText tone="secondary">{t(`luck.detail.${column}`)}</CellText>
+                    </View>
+                ))}
+            </View>
             {columns.map((column) => (
                 <LuckDetailRow key={column.label} {...column} />
             ))}

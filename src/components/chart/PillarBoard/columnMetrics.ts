@@ -6,7 +6,7 @@ const MAX_TILE_SIZE = 50;
 const TILE_RING_SPACE = 6;
 const MIN_REGULAR_WIDTH = 64;
 /** The column widths at which the longest English term fits on one line. */
-const MIN_ENGLISH_WIDTH = { body: 100, caption: 82 };
+const MIN_ENGLISH_WIDTH = { body: 100, caption: 82, micro: 70 };
 const TWO_LINE_ROW_HEIGHT = 30;
 
 /** The sizes that every column of a board shares, which keeps their rows aligned. */
@@ -29,11 +29,12 @@ function getTextVariant(textWidth: number, language: Language): ColumnMetrics['t
 }
 
 export function getColumnMetrics(columnWidth: number, language: Language, fontScale: number): ColumnMetrics {
-    const textVariant = getTextVariant(columnWidth / fontScale, language);
+    const textWidth = columnWidth / fontScale;
+    const hasWrappedText = language === 'en' && textWidth < MIN_ENGLISH_WIDTH.micro;
     return {
         tileSize: Math.min(MAX_TILE_SIZE, Math.floor(columnWidth) - TILE_RING_SPACE),
-        rowHeight: fontScale * (textVariant === 'micro' ? TWO_LINE_ROW_HEIGHT : Sizes.denseTouchTarget),
-        textVariant,
+        rowHeight: fontScale * (hasWrappedText ? TWO_LINE_ROW_HEIGHT : Sizes.denseTouchTarget),
+        textVariant: getTextVariant(textWidth, language),
         isCompact: columnWidth < MIN_REGULAR_WIDTH,
     };
 }

@@ -8,11 +8,13 @@ import { UNKNOWN_VALUE } from '@/Constants';
 import { formatDateTime } from '@/content/dateFormat';
 import { listTimeRules } from '@/content/timeRules';
 import { useCurrentChart } from '@/hooks/useCurrentChart';
+import { useWording } from '@/hooks/useWording';
 import FactRow from '../FactRow/FactRow';
 
 /** The corrected time and the rules that produced it. */
 export default memo(function TimeCard() {
-    const { t } = useTranslation(['chart', 'settings']);
+    const { t } = useTranslation(['chart', 'chartInput', 'settings']);
+    const wording = useWording();
     const { profile, chart } = useCurrentChart();
 
     return (
@@ -29,7 +31,7 @@ export default memo(function TimeCard() {
             }
         >
             <View>
-                {listTimeRules(profile, t).map((rule, index) => (
+                {listTimeRules(profile, wording, t).map((rule, index) => (
                     <FactRow key={index} {...rule} />
                 ))}
             </View>

@@ -26,7 +26,7 @@ export default function VoidLabel({ analysis: { pillars, voidBranches, voidPosit
             aria-label={`${title}: ${readings.join(', ')}`}
             style={styles.label}
         >
-            {voidPositions.length > 0 && <View style={styles.legend} />}
+            <View style={styles.legend} />
             <AppText tone="secondary" isDense>
                 {title}
             </AppText>

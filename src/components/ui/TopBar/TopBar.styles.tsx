@@ -10,5 +10,5 @@ export const styles = StyleSheet.create({
         paddingRight: Spacing.small,
     },
     barWithBack: { paddingLeft: Spacing.tight },
-    center: { flex: 1 },
+    center: { flex: 1, paddingVertical: Spacing.tight },
 });
