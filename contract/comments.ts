@@ -16,7 +16,6 @@ export type CreateCommentRequest = z.infer<typeof createCommentRequestSchema>;
 
 /** `PATCH /comments/:id` → `Comment`. `DELETE /comments/:id` returns the deleted comment. */
 export const updateCommentRequestSchema = createCommentRequestSchema.omit({ id: true });
-export type UpdateCommentRequest = z.infer<typeof updateCommentRequestSchema>;
 
 /** `GET /posts/:id/comments?cursor=`: oldest first, deleted ones included, without those of blocked members. */
 export const commentPageSchema = createPageSchema(commentSchema);

@@ -8,7 +8,7 @@ import { REPORT_REASONS } from './reports';
 const queueStateSchema = z.enum(['open', 'hidden']);
 export type QueueState = z.infer<typeof queueStateSchema>;
 
-export const queueItemSchema = z.object({
+const queueItemSchema = z.object({
     targetType: contentTypeSchema,
     targetId: idSchema,
     /** The post itself, or the post that the comment is on. */
@@ -36,7 +36,7 @@ export const queuePageSchema = createPageSchema(queueItemSchema);
 export const moderationParamsSchema = z.object({ type: contentTypeSchema, id: idSchema });
 
 /** `POST /members/:id/ban` bans and `DELETE /members/:id/ban` lifts the ban → 204. */
-export const banSchema = z.object({
+const banSchema = z.object({
     memberId: idSchema,
     /** `null` once the member has deleted the account. The ban can still be lifted by `memberId`. */
     nickname: z.string().nullable(),

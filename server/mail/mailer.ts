@@ -1,6 +1,6 @@
 import type { Language } from '@contract/common';
 
-export interface SignInMail {
+interface SignInMail {
     email: string;
     code: string;
     language?: Language;
