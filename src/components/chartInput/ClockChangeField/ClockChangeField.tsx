@@ -1,7 +1,7 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import RadioList from '@/components/ui/RadioList/RadioList';
-import { formatUtcOffset } from '@/content/timeText';
+import { formatUtcOffset } from '@/content/working/timeFormat';
 import type { ClockChange, ClockOffset } from '@/engine';
 import type { ChartFormValues } from '@/services/chartForm/chartFormValues';
 import FormNote from '../FormNote/FormNote';
