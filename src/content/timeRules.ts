@@ -3,9 +3,9 @@ import { type ClockChange, type ClockEvidence, DEFAULT_TIME_ZONE, explainBirth }
 import type { ChartProfile } from '@/types/chartProfile';
 import type { Concept } from '@/types/concept';
 import type { GlossaryKey } from '@/types/glossary';
-import { formatDate, formatTime, formatUtcOffset } from './dateFormat';
+import { formatDate, formatTime } from './dateFormat';
 import { findPlace, isAbroad } from './places';
-import { formatSignedDuration } from './working/timeFormat';
+import { formatSignedDuration, formatUtcOffset } from './working/timeFormat';
 import type { Wording } from './working/wording';
 
 type Translate = TFunction<['chart', 'chartInput', 'settings']>;

@@ -37,12 +37,12 @@ describe('time rules', () => {
         ['time.trueSolarTime', { trueSolar: true }, '−32 min 5 s'],
         ['time.ratHour', { birthTime: '23:40', ratHourRule: 'early' }, 'Day changes at midnight (applied)'],
         ['time.hourUnknown', { birthTime: null }, 'use noon'],
-        ['time.clockChange', { birthDate: '1988-05-08', birthTime: '02:30' }, 'skipped 02:30. It is read as UTC+9,'],
-        ['time.clockChange', { birthDate: '1988-10-09', birthTime: '02:30' }, 'the first, UTC+10.'],
+        ['time.clockChange', { birthDate: '1988-05-08', birthTime: '02:30' }, 'skipped 02:30. It is read as UTC+9:00,'],
+        ['time.clockChange', { birthDate: '1988-10-09', birthTime: '02:30' }, 'the first, UTC+10:00.'],
         [
             'time.clockChange',
             { birthDate: '1988-10-09', birthTime: '02:30', secondOccurrence: true },
-            'the second, UTC+9.',
+            'the second, UTC+9:00.',
         ],
         [
             'time.birthAbroad',
