@@ -1,9 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import TermChip from '@/components/terms/TermChip/TermChip';
 import AppText from '@/components/ui/AppText/AppText';
 import Banner from '@/components/ui/Banner/Banner';
-import ChipGroup from '@/components/ui/ChipGroup/ChipGroup';
 import Disclosure from '@/components/ui/Disclosure/Disclosure';
 import SheetBody from '@/components/ui/SheetBody/SheetBody';
 import { getGlossaryEntry, listDisplayedAliases } from '@/content/glossary';
@@ -12,6 +10,7 @@ import { TEN_GODS } from '@/engine';
 import { useWording } from '@/hooks/useWording';
 import type { Concept } from '@/types/concept';
 import FamilyCard from '../FamilyCard/FamilyCard';
+import RelatedTerms from '../RelatedTerms/RelatedTerms';
 import RuleTableView from '../RuleTableView/RuleTableView';
 import WorkingCard from '../WorkingCard/WorkingCard';
 
@@ -20,7 +19,7 @@ interface ConceptBodyProps {
 }
 
 export default memo(function ConceptBody({ concept }: ConceptBodyProps) {
-    const { t } = useTranslation(['concept', 'common']);
+    const { t } = useTranslation('concept');
     const wording = useWording();
     const { language } = wording;
     const { key, subject } = concept;
@@ -46,12 +45,7 @@ export default memo(function ConceptBody({ concept }: ConceptBodyProps) {
                     <AppText variant="reading">{entry.schools[language]}</AppText>
                 </Disclosure>
             )}
-            <ChipGroup>
-                <AppText tone="secondary">{t('common:seeAlso')}</AppText>
-                {entry.related.map((relatedKey) => (
-                    <TermChip key={relatedKey} concept={{ key: relatedKey }} />
-                ))}
-            </ChipGroup>
+            <RelatedTerms entry={entry} />
         </SheetBody>
     );
 });
