@@ -8,6 +8,7 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 100 };
 const crowdedLayouts = fc
     .array(
         fc.record({
+            part: fc.constantFrom('stem', 'branch'),
             columnIndexes: fc.uniqueArray(fc.nat(COLUMN_COUNT - 1), { minLength: 2, maxLength: 3 }),
             labelWidth: fc.integer({ min: 26, max: 100 }),
         }),
@@ -27,22 +28,26 @@ test('a label that is wider than its line moves beside it', () => {
     expect(label).toEqual({ left: 150, right: 240 });
 });
 
-test('lines over separate columns share a row', () => {
-    const requests = [
-        [0, 1],
-        [1, 2],
-        [2, 3],
-    ].map((columnIndexes) => ({ columnIndexes, labelWidth: 40 }));
+test.each([
+    ['over separate columns share a row', { part: 'stem', columnIndexes: [2, 3] }, 0],
+    ['that meet at one character share a row', { part: 'branch', columnIndexes: [1, 2] }, 0],
+    ['that meet at the stem and branch of one column do not', { part: 'stem', columnIndexes: [1, 2] }, 1],
+    ['of a pair and a triple never meet', { part: 'branch', columnIndexes: [1, 2, 3] }, 1],
+])('lines %s', (_name, secondLine, expectedRowIndex) => {
+    const requests = [{ part: 'branch', columnIndexes: [0, 1] }, secondLine].map((line) => ({
+        ...line,
+        labelWidth: 40,
+    }));
 
-    expect(layOutLines(requests, 4, 100).map(({ rowIndex }) => rowIndex)).toEqual([0, 1, 0]);
+    expect(layOutLines(requests, 4, 100)[1].rowIndex).toBe(expectedRowIndex);
 });
 
-test('no two lines of a row overlap', () => {
+test('no label overlaps another line of its row', () => {
     const property = fc.property(crowdedLayouts, (layouts) =>
         layouts.every((line) =>
             layouts
                 .filter((other) => other !== line && other.rowIndex === line.rowIndex)
-                .every(({ bounds }) => bounds.right < line.bounds.left || bounds.left > line.bounds.right),
+                .every(({ bounds }) => bounds.right <= line.label.left || bounds.left >= line.label.right),
         ),
     );
 

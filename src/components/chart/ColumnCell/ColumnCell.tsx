@@ -21,7 +21,7 @@ export default function ColumnCell({ concept, metrics, label, tone }: ColumnCell
 
     return (
         <TermButton concept={concept} style={[styles.cell, { height: metrics.rowHeight }]}>
-            <CellText variant={metrics.textVariant} tone={tone}>
+            <CellText variant={metrics.textVariant} tone={tone} maxFontSizeMultiplier={metrics.fontScale}>
                 {label ?? getTitle(concept.key, language)}
             </CellText>
         </TermButton>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
 import Card from '@/components/ui/Card/Card';
-import { UNKNOWN_VALUE } from '@/Constants';
+import { PILLAR_COLUMN_ORDER, UNKNOWN_VALUE } from '@/Constants';
 import { listNatalColumns } from '@/content/chartColumns';
 import type { Birth, PillarAnalysis, Relation } from '@/engine';
 import { useDenseFontScale } from '@/hooks/useDenseFontScale';
@@ -16,13 +16,14 @@ import VoidLabel from '../VoidLabel/VoidLabel';
 import { getColumnMetrics } from './columnMetrics';
 import { styles } from './PillarBoard.styles';
 
+const LUCK_AND_PILLAR_COLUMN_ORDER = ['monthly', 'yearly', 'major', ...PILLAR_COLUMN_ORDER] as const;
 const HORIZONTAL_INSET = 2 * (Spacing.gutter + styles.card.paddingHorizontal);
 
 interface PillarBoardProps {
     analysis: PillarAnalysis;
     /** Lets each pillar's heading open its working. */
     birth?: Birth;
-    /** Luck pillars to draw at the left of the natal four, and the relations that they form with them. */
+    /** The monthly, yearly and major columns, in that order, and the relations that they form with the chart. */
     luck?: { columns: ChartColumn[]; relations: Relation<ColumnLabel>[] };
     /** Drawn at the top right. */
     accessory?: ReactNode;
@@ -43,7 +44,7 @@ export default memo(function PillarBoard({ analysis, birth, luck, accessory }: P
         () => getColumnMetrics(columnWidth, language, fontScale),
         [columnWidth, language, fontScale],
     );
-    const grid = { columnLabels: columns.map(({ label }) => label), columnWidth };
+    const grid = { columnLabels: luck ? LUCK_AND_PILLAR_COLUMN_ORDER : PILLAR_COLUMN_ORDER, columnWidth };
 
     function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
         // A hidden screen measures 0.

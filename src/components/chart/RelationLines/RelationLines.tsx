@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
@@ -19,16 +20,17 @@ interface RelationLinesProps {
     title?: string;
     relations: Relation<ColumnLabel>[];
     /** The board's columns from left to right. */
-    columnLabels: ColumnLabel[];
+    columnLabels: readonly ColumnLabel[];
     columnWidth: number;
 }
 
-export default function RelationLines({ title, relations, columnLabels, columnWidth }: RelationLinesProps) {
+export default memo(function RelationLines({ title, relations, columnLabels, columnWidth }: RelationLinesProps) {
     const { t } = useTranslation('chart');
     const language = useLanguage();
     const fontScale = useDenseFontScale();
     const names = relations.map(({ term }) => getTermShortTitle(`relation.${term}`, language));
-    const requests = relations.map(({ members }, index) => ({
+    const requests = relations.map(({ part, members }, index) => ({
+        part,
         columnIndexes: members.map((member) => columnLabels.indexOf(member)),
         labelWidth: names[index].length * GLYPH_WIDTHS[language] * fontScale + LABEL_PADDING,
     }));
@@ -54,4 +56,4 @@ export default function RelationLines({ title, relations, columnLabels, columnWi
             </View>
         </View>
     );
-}
+});

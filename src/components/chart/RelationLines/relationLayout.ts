@@ -1,3 +1,5 @@
+import type { CharacterKind } from '@/content/characters';
+
 /** The width of the character drawn under each member's column. */
 export const NODE_WIDTH = 20;
 const LINE_GAP = 8;
@@ -8,19 +10,23 @@ export interface Span {
     right: number;
 }
 
-export interface LineRequest {
+interface LineRequest {
+    part: CharacterKind;
     columnIndexes: number[];
     labelWidth: number;
 }
 
-export interface LineLayout {
-    /** The row, from 0. Lines that do not overlap share one. */
-    rowIndex: number;
+interface Line {
+    part: CharacterKind;
     /** The centre of each member's node, in the order of `columnIndexes`. */
     nodeCenters: number[];
     label: Span;
     /** The extent of the nodes and the label together. */
     bounds: Span;
+}
+
+export interface LineLayout extends Line {
+    rowIndex: number;
 }
 
 export function getSpanWidth({ left, right }: Span): number {
@@ -46,32 +52,49 @@ function positionLabel(nodes: Span[], labelWidth: number, boardWidth: number): S
     return { left, right: left + width };
 }
 
-function isOverlapping(first: Span, second: Span): boolean {
-    return first.left < second.right + LINE_GAP && second.left < first.right + LINE_GAP;
+function positionLine(
+    { part, columnIndexes, labelWidth }: LineRequest,
+    columnCount: number,
+    columnWidth: number,
+): Line {
+    const nodeCenters = columnIndexes.map((index) => (index + 0.5) * columnWidth);
+    const nodes = nodeCenters
+        .map((center) => ({ left: center - NODE_WIDTH / 2, right: center + NODE_WIDTH / 2 }))
+        .sort((first, second) => first.left - second.left);
+    const label = positionLabel(nodes, labelWidth, columnCount * columnWidth);
+    const bounds = {
+        left: Math.min(label.left, nodes[0].left),
+        right: Math.max(label.right, nodes[nodes.length - 1].right),
+    };
+    return { part, nodeCenters, label, bounds };
+}
+
+function isLabelledPair({ nodeCenters, label, bounds }: Line): boolean {
+    return nodeCenters.length === 2 && label.left > bounds.left && label.right < bounds.right;
+}
+
+/** Two pairs may meet at a common character, since the label on each segment keeps them distinct. */
+function canPrecede(first: Line, second: Line): boolean {
+    const hasCommonNode =
+        first.part === second.part && Math.max(...first.nodeCenters) === Math.min(...second.nodeCenters);
+    return hasCommonNode
+        ? isLabelledPair(first) && isLabelledPair(second)
+        : first.bounds.right + LINE_GAP <= second.bounds.left;
 }
 
 /** Puts each line in the first row that has room for it. The result is in the order of `requests`. */
 export function layOutLines(requests: LineRequest[], columnCount: number, columnWidth: number): LineLayout[] {
     const layouts: LineLayout[] = [];
-    for (const { columnIndexes, labelWidth } of requests) {
-        const nodeCenters = columnIndexes.map((index) => (index + 0.5) * columnWidth);
-        const nodes = nodeCenters
-            .map((center) => ({ left: center - NODE_WIDTH / 2, right: center + NODE_WIDTH / 2 }))
-            .sort((first, second) => first.left - second.left);
-        const label = positionLabel(nodes, labelWidth, columnCount * columnWidth);
-        const bounds = {
-            left: Math.min(label.left, nodes[0].left),
-            right: Math.max(label.right, nodes[nodes.length - 1].right),
-        };
-
-        const blockedRows = layouts
-            .filter((other) => isOverlapping(other.bounds, bounds))
+    for (const request of requests) {
+        const line = positionLine(request, columnCount, columnWidth);
+        const blockedRowIndexes = layouts
+            .filter((other) => !canPrecede(line, other) && !canPrecede(other, line))
             .map((other) => other.rowIndex);
         let rowIndex = 0;
-        while (blockedRows.includes(rowIndex)) {
+        while (blockedRowIndexes.includes(rowIndex)) {
             rowIndex++;
         }
-        layouts.push({ rowIndex, nodeCenters, label, bounds });
+        layouts.push({ ...line, rowIndex });
     }
     return layouts;
 }
