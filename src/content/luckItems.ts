@@ -26,7 +26,7 @@ export interface LuckItem {
 }
 
 export function getMonthName(month: number, t: TFunction<'chart'>): string {
-    return t('luck.monthNames', { returnObjects: true })[month - 1];
+    return t(`luck.monthNames.${month - 1}`);
 }
 
 function listPeriodYears(timeline: LuckTimeline, period: MajorLuck | null): YearlyLuck[] {

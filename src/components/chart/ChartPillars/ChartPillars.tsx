@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findLuckInteractions, type Pillars } from '@/engine';
 import { useCurrentChart } from '@/hooks/useCurrentChart';
@@ -24,7 +24,8 @@ export default function ChartPillars() {
     const { t } = useTranslation('chart');
     const { profile, chart } = useCurrentChart();
     const isLuckBesideChart = useSetting('isLuckBesideChart');
-    const { columns } = useSelectedLuck();
+    // Deferred, so that the strips show a tap before the relation lines are drawn again.
+    const columns = useDeferredValue(useSelectedLuck().columns);
     const luck = useMemo(
         () => (isLuckBesideChart ? readLuckColumns(chart.pillars, columns) : undefined),
         [isLuckBesideChart, chart, columns],

@@ -14,7 +14,7 @@ interface VoidLabelProps {
     analysis: PillarAnalysis;
 }
 
-/** Names the two void branches, and is the legend for the dashed ring around a void branch. */
+/** The two void branches, inside the dashed ring that also marks them on the board. */
 export default function VoidLabel({ analysis: { pillars, voidBranches, voidPositions } }: VoidLabelProps) {
     const language = useLanguage();
     const title = getTermTitle('basics.void', language);
@@ -26,14 +26,15 @@ export default function VoidLabel({ analysis: { pillars, voidBranches, voidPosit
             aria-label={`${title}: ${readings.join(', ')}`}
             style={styles.label}
         >
-            <View style={styles.legend} />
             <AppText tone="secondary" isDense>
                 {title}
             </AppText>
-            <CharacterText
-                characters={voidBranches.map((index) => ({ kind: 'branch', index }))}
-                fontSize={FontSizes.body}
-            />
+            <View style={styles.ring}>
+                <CharacterText
+                    characters={voidBranches.map((index) => ({ kind: 'branch', index }))}
+                    fontSize={FontSizes.body}
+                />
+            </View>
         </TermButton>
     );
 }
