@@ -6,6 +6,7 @@ import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import TopBar from '@/components/ui/TopBar/TopBar';
 import AccountSettings from '../AccountSettings/AccountSettings';
 import DisplaySettings from '../DisplaySettings/DisplaySettings';
+import HolidaySettings from '../HolidaySettings/HolidaySettings';
 import NewChartSettings from '../NewChartSettings/NewChartSettings';
 import SchoolSettings from '../SchoolSettings/SchoolSettings';
 
@@ -19,6 +20,7 @@ export default function SettingsScreen() {
                 <DisplaySettings />
                 <NewChartSettings />
                 <SchoolSettings />
+                <HolidaySettings />
                 <BackupSettings />
                 <AccountSettings />
                 <AboutSettings />
