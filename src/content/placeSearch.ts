@@ -82,7 +82,8 @@ function searchIndex<Item>(index: IndexEntry<Item>[], query: string): Item[] {
 
 /** Matches a place's name or region in either language, best match first. */
 export function searchPlaces(query: string): Place[] {
-    return searchIndex(getPlaceIndex(), query);
+    // Opening the list must not wait for the index.
+    return query === '' ? listPlaces() : searchIndex(getPlaceIndex(), query);
 }
 
 /** Matches a zone's own name and the names and regions of its places. */

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
 import Field from '@/components/ui/Field/Field';
@@ -44,12 +44,14 @@ export default function SearchSelect({
     error,
     onSelect,
 }: SearchSelectProps) {
+    const listRef = useRef<FlatList<SelectOption>>(null);
     const [isOpen, setIsOpen] = useState(false);
     const [search, setSearch] = useState({ query: '', options: [] as SelectOption[] });
     const { id: selectedId, ...selectedRow } = selectedOption;
 
     function handleChangeQuery(query: string) {
         setSearch({ query, options: searchOptions(query) });
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }
 
     function handleOpen() {
@@ -92,9 +94,10 @@ export default function SearchSelect({
                     />
                 </View>
                 <FlatList
-                    // A new query starts at the top of its results.
-                    key={search.query}
+                    ref={listRef}
                     data={search.options}
+                    // Index keys reuse the mounted rows for each new set of results.
+                    keyExtractor={(_option, index) => String(index)}
                     renderItem={({ item }) => renderOption(item)}
                     ListHeaderComponent={pinnedOption && renderOption(pinnedOption)}
                     ListEmptyComponent={
@@ -103,7 +106,7 @@ export default function SearchSelect({
                         </AppText>
                     }
                     initialNumToRender={14}
-                    windowSize={5}
+                    windowSize={3}
                     keyboardShouldPersistTaps="handled"
                     onScrollBeginDrag={Keyboard.dismiss}
                 />
