@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import EmptyState from '@/components/ui/EmptyState/EmptyState';
@@ -25,11 +25,14 @@ function renderResult({ item }: ListRenderItemInfo<StudyResult>) {
 
 export default memo(function StudyResults({ query }: StudyResultsProps) {
     const { t } = useTranslation('study');
+    const listRef = useRef<FlatList<StudyResult>>(null);
+
+    // A new query starts at its best match.
+    useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
     return (
-        // The key returns the list to its best match when the query changes.
         <FlatList
-            key={query}
+            ref={listRef}
             data={searchStudy(query)}
             keyExtractor={getResultKey}
             renderItem={renderResult}
