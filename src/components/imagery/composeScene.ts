@@ -41,8 +41,9 @@ const THREE_PILLAR_SITES: Placement[] = [
     { x: 258, y: 276, scale: 0.98, haze: 0.1, isMirrored: true },
     { x: 114, y: 360, scale: 1.18, haze: 0 },
 ];
-const STEM_OFFSET_X = -62;
+const STEM_OFFSET_X = -56;
 const BRANCH_OFFSET_X = 20;
+const SOLE_BRANCH_SCALE = 1.12;
 
 /** The stems that stand beside their own branch. The other four belong to the sky, the horizon and the water. */
 const STANDING_STEM_MOTIFS: Partial<Record<string, Motif>> = {
@@ -74,9 +75,9 @@ const CLOUD_PLACEMENTS: Placement[] = [
     { x: 228, y: 104, scale: 0.48, haze: 0.2 },
 ];
 const BOAT_PLACEMENTS: Placement[] = [
-    { x: 112, y: 292, scale: 0.8, haze: 0.05 },
-    { x: 190, y: 240, scale: 0.6, haze: 0.12, isMirrored: true },
-    { x: 178, y: 200, scale: 0.42, haze: 0.2 },
+    { x: 190, y: 238, scale: 0.78, haze: 0.08 },
+    { x: 214, y: 350, scale: 0.7, haze: 0.03, isMirrored: true },
+    { x: 170, y: 198, scale: 0.42, haze: 0.2 },
     { x: 140, y: 192, scale: 0.32, haze: 0.25 },
 ];
 /** How far the sun sinks at dawn and dusk. */
@@ -89,10 +90,15 @@ function placeBackdrop(motif: Motif, haze = 0): SceneLayer {
 function composeSite({ stem, branch }: Pillar, site: Placement, ground: Motif): SceneLayer[] {
     const scaleX = site.isMirrored ? -site.scale : site.scale;
     const stemMotif = STANDING_STEM_MOTIFS[STEMS[stem]];
+    const groundLayer = { ...site, motif: ground };
+    const branchLayer = { ...site, motif: BRANCH_MOTIFS[branch] };
+    if (!stemMotif) {
+        return [groundLayer, { ...branchLayer, scale: site.scale * SOLE_BRANCH_SCALE }];
+    }
     return [
-        { ...site, motif: ground },
-        { ...site, motif: BRANCH_MOTIFS[branch], x: site.x + BRANCH_OFFSET_X * scaleX },
-        ...(stemMotif ? [{ ...site, motif: stemMotif, x: site.x + STEM_OFFSET_X * scaleX }] : []),
+        groundLayer,
+        { ...branchLayer, x: site.x + BRANCH_OFFSET_X * scaleX },
+        { ...site, motif: stemMotif, x: site.x + STEM_OFFSET_X * scaleX },
     ];
 }
 

@@ -13,7 +13,7 @@ interface MotifLayerProps {
 export default function MotifLayer({ layer, setting }: MotifLayerProps) {
     const layerId = useId();
     const { motif, x, y, scale, haze, isMirrored } = layer;
-    const palette = createPalette(setting, haze);
+    const getColor = createPalette(setting, haze);
     const shapes = motif.filter(({ season }) => season === undefined || season === setting.season);
 
     const renderShape = ({ path, color, strokeWidth, opacity }: Shape, index: number) => {
@@ -27,7 +27,7 @@ export default function MotifLayer({ layer, setting }: MotifLayerProps) {
                                 <Stop
                                     key={stopIndex}
                                     offset={stopIndex / (color.length - 1)}
-                                    stopColor={palette[name]}
+                                    stopColor={getColor(name)}
                                 />
                             ))}
                         </LinearGradient>
@@ -37,13 +37,13 @@ export default function MotifLayer({ layer, setting }: MotifLayerProps) {
             );
         }
         return strokeWidth === undefined ? (
-            <Path key={index} d={path} fill={palette[color]} fillOpacity={opacity} />
+            <Path key={index} d={path} fill={getColor(color)} fillOpacity={opacity} />
         ) : (
             <Path
                 key={index}
                 d={path}
                 fill="none"
-                stroke={palette[color]}
+                stroke={getColor(color)}
                 strokeWidth={strokeWidth}
                 strokeOpacity={opacity}
                 strokeLinecap="round"

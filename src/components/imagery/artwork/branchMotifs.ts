@@ -46,13 +46,13 @@ const WILLOW_BANK: Motif = [
 
 // prettier-ignore
 const BROAD_VALLEY: Motif = [
-    fillPath(['ridgeShade', 'horizon'], 'M-28-8Q-12-40-2-42T28-8Z'),
-    fillPath('crop', 'M-12-16H14L40 6Q0 16-38 6Z'),
-    fillPath('groundShade', 'M-54 6Q-46-46-33-50Q-22-50-4-14Q-16 8-54 6ZM58 8Q48-38 36-42Q24-42 7-14Q22 10 58 8Z'),
-    fillPath('groundLight', 'M-33-50Q-22-50-4-14Q-9-4-20 1Q-22-28-33-50ZM36-42Q24-42 7-14Q12-6 20-1Q24-26 36-42Z', 0.45),
-    fillSnow('M-44-36Q-39-49-33-50Q-27-50-18-38L-26-40-31-34-37-39ZM24-36Q31-42 36-42Q42-40 46-30L38-33 32-30Z'),
-    fillPath('water', 'M1-16C-6-8 6-6-4 1S-12 10-14 12Q-4 15 6 12C-2 6 12 2 8-4S0-10 3-16Z'),
-    fillPath('pine', traceEach(traceConifer, [[-44, 8, 22], [-33, 10, 27], [-23, 7, 17], [28, 9, 19], [39, 12, 26], [50, 10, 18]])),
+    fillPath(['ridgeShade', 'ridge', 'horizon'], 'M-34-14Q-16-46-6-48Q2-46 8-36Q14-42 20-38L40-14Z'),
+    fillPath('crop', 'M-12-20H16L52 4Q0 22-48 4Z'),
+    fillPath(['groundShade', 'groundShade', 'ground'], 'M-104-14Q-70-28-54-56Q-46-66-38-56Q-22-30-3-19Q-30-6-48 6Q-84 4-104-14ZM82 0Q62-22 52-44Q46-53 39-45Q24-26 6-19Q30-8 48 8Q70 8 82 0Z'),
+    fillPath('groundLight', 'M-46-61Q-42-61-38-56Q-22-30-3-19Q-18-12-30-5L-42-24-38-38ZM45-49Q42-49 39-45Q24-26 6-19Q22-12 32-4L42-20 39-32Z', 0.5),
+    fillSnow('M-61-45L-54-56Q-46-66-38-56L-30-44-39-48-45-41-52-48ZM32-37L39-45Q46-53 52-44L57-34 49-38 43-33 39-38Z'),
+    fillPath('water', 'M1-20C-8-12 8-9-4-1S-18 10-20 15Q-6 20 8 16C-4 8 16 2 10-6S0-13 4-20Z'),
+    fillPath('pine', traceEach(traceConifer, [[-56, 2, 16], [-46, 8, 22], [-35, 6, 15], [-62, -24, 11], [34, 8, 15], [45, 12, 22], [56, 9, 16], [60, -14, 10]])),
 ];
 
 // prettier-ignore
@@ -167,6 +167,7 @@ const BURNT_PLAIN: Motif = [
 
 // prettier-ignore
 const PLUNGING_RIVER: Motif = [
+    fillPath(['groundShade', 'groundShade', 'ground'], 'M-100-10Q-62-24-44-50Q-30-68 0-64T40-48Q52-18 76 0Q0 12-100-10Z'),
     fillPath('stoneShade', 'M-44 4L-39-28-30-36-27-58-12-63H12L27-57 31-38 41-26 47 4Z'),
     fillPath('stone', 'M-44 4L-39-28-30-36-27-58-12-63-17-34-27-22-28 4ZM12-63L27-57 22-36 28-18 22 4H12Z'),
     fillPath('leaf', traceEach(traceMound, [[-21, -57, 13], [21, -56, 12], [-37, -27, 9], [37, -25, 10]])),

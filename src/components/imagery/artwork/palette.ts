@@ -31,10 +31,10 @@ const MATERIAL_COLORS = {
 
 // prettier-ignore
 const SEASON_COLORS = {
-    spring: { ground: '#9CCB6E', groundLight: '#DDEBA6', groundShade: '#4E9160', ridge: '#6CA5A4', ridgeShade: '#487F8C', leaf: '#3E9455', leafLight: '#F9C3D2', crop: '#C5E06C', water: '#55B4CB', willow: '#5BA844', bank: '#24564A' },
-    summer: { ground: '#52A85C', groundLight: '#B4D974', groundShade: '#226E4E', ridge: '#3E9490', ridgeShade: '#266B7A', leaf: '#17603F', leafLight: '#7FC850', crop: '#A9DB54', water: '#2A9CC9', willow: '#247A42', bank: '#12443A' },
-    autumn: { ground: '#DBA348', groundLight: '#F4DA92', groundShade: '#A05E30', ridge: '#B07F6C', ridgeShade: '#7F5C66', leaf: '#B93A2A', leafLight: '#F28A36', crop: '#FAD658', water: '#3F97B0', willow: '#9A8A26', bank: '#5A3026' },
-    winter: { ground: '#F6F9FD', groundLight: '#B9CCE4', groundShade: '#7D98BC', ridge: '#93AACB', ridgeShade: '#6A81AC', leaf: '#2F6660', leafLight: '#FFFFFF', crop: '#E8EFF8', water: '#5A92BF', willow: '#7C93A0', bank: '#34496E' },
+    spring: { ground: '#7FC46E', groundLight: '#D6F0A4', groundShade: '#4E9160', ridge: '#6CA5A4', ridgeShade: '#487F8C', leaf: '#3E9455', leafLight: '#F9C3D2', crop: '#C5E06C', water: '#55B4CB', willow: '#3F9440', bank: '#24564A', trail: '#F1DDB0' },
+    summer: { ground: '#52A85C', groundLight: '#B4D974', groundShade: '#226E4E', ridge: '#3E9490', ridgeShade: '#266B7A', leaf: '#17603F', leafLight: '#7FC850', crop: '#A9DB54', water: '#2A9CC9', willow: '#247A42', bank: '#12443A', trail: '#EBD3A0' },
+    autumn: { ground: '#E09E3E', groundLight: '#FCE49A', groundShade: '#A05E30', ridge: '#C47F62', ridgeShade: '#8C5566', leaf: '#B93A2A', leafLight: '#F28A36', crop: '#FAD658', water: '#3F97B0', willow: '#9A8A26', bank: '#5A3026', trail: '#FFF1CC' },
+    winter: { ground: '#F6F9FD', groundLight: '#B9CCE4', groundShade: '#7D98BC', ridge: '#93AACB', ridgeShade: '#6A81AC', leaf: '#2F6660', leafLight: '#FFFFFF', crop: '#E8EFF8', water: '#5A92BF', willow: '#7C93A0', bank: '#34496E', trail: '#9DB2D2' },
 } satisfies Record<Season, Record<string, string>>;
 
 /** The sky's gradient from the zenith to the horizon. */
@@ -69,16 +69,17 @@ const SKY_COLORS: Record<Season, Record<Lighting, [string, string, string]>> = {
     },
 };
 
-/** `illuminant` is multiplied into every surface colour. */
-const LIGHT_COLORS: Record<Lighting, { illuminant: string; sun: string; window: string; rain: string }> = {
-    dawn: { illuminant: '#F7E2E4', sun: '#FF7A59', window: '#FFD27A', rain: '#5F7FB8' },
-    day: { illuminant: '#FFFFFF', sun: '#FFD23F', window: '#8A5A3C', rain: '#3670B0' },
-    dusk: { illuminant: '#DDA9AE', sun: '#FFDD8A', window: '#FFD27A', rain: '#F1E4FA' },
-    night: { illuminant: '#6678B4', sun: '#F2603F', window: '#FFD27A', rain: '#A9C4F0' },
-    neutral: { illuminant: '#F7F1E6', sun: '#E2533B', window: '#8A5A3C', rain: '#5F7FA8' },
-};
+/** A white surface takes the colour `highlight`, and a black one `shadow`. */
+// prettier-ignore
+const LIGHT_COLORS = {
+    dawn: { highlight: '#FCEEF0', shadow: '#0C0620', sun: '#FF7A59', corona: '#FF9A6B', window: '#FFD27A', rain: '#5F7FB8' },
+    day: { highlight: '#FFFFFF', shadow: '#000000', sun: '#FFD23F', corona: '#FFFBE0', window: '#8A5A3C', rain: '#3670B0' },
+    dusk: { highlight: '#E4C6D4', shadow: '#160434', sun: '#FFDD8A', corona: '#FFDD8A', window: '#FFD27A', rain: '#F1E4FA' },
+    night: { highlight: '#93A2E0', shadow: '#060A3C', sun: '#F2603F', corona: '#FF8A6B', window: '#FFD27A', rain: '#A9C4F0' },
+    neutral: { highlight: '#FAF5EC', shadow: '#14100A', sun: '#E2533B', corona: '#F08A66', window: '#8A5A3C', rain: '#5F7FA8' },
+} satisfies Record<Lighting, Record<string, string>>;
 
-// Sources of light, which neither the illuminant nor the haze changes.
+// Sources of light, which neither the lighting nor the haze changes.
 const EMISSIVE_COLORS = {
     flame: '#FF6F36',
     glow: '#FFD873',
@@ -90,27 +91,39 @@ const EMISSIVE_COLORS = {
 type SurfaceColorName = keyof typeof MATERIAL_COLORS | keyof (typeof SEASON_COLORS)[Season];
 
 export type ColorName =
-    SurfaceColorName | keyof typeof EMISSIVE_COLORS | 'sun' | 'window' | 'rain' | 'zenith' | 'sky' | 'horizon';
+    | SurfaceColorName
+    | keyof typeof EMISSIVE_COLORS
+    | 'sun'
+    | 'corona'
+    | 'window'
+    | 'rain'
+    | 'zenith'
+    | 'sky'
+    | 'horizon';
 
-export type Palette = Record<ColorName, string>;
+function interpolate(from: number, to: number, ratio: number): number {
+    return from + (to - from) * ratio;
+}
 
-/** Combines two `#RRGGBB` colours channel by channel. */
-function blendColors(first: string, second: string, blendChannel: (first: number, second: number) => number): string {
+/** Combines `#RRGGBB` colours channel by channel. */
+function blendColors(colors: string[], blendChannel: (...channels: number[]) => number): string {
     const channels = [1, 3, 5].map((offset) =>
-        blendChannel(parseInt(first.slice(offset, offset + 2), 16), parseInt(second.slice(offset, offset + 2), 16)),
+        blendChannel(...colors.map((color) => parseInt(color.slice(offset, offset + 2), 16))),
     );
     return `#${channels.map((channel) => Math.round(channel).toString(16).padStart(2, '0')).join('')}`;
 }
 
-/** The colours of one depth of the scene. `haze`, from 0 to 1, fades distant surfaces into the sky. */
-export function createPalette({ season, light }: ImagerySetting, haze: number): Palette {
+/** Looks up the colours of one depth of the scene. `haze`, from 0 to 1, fades distant surfaces into the sky. */
+export function createPalette({ season, light }: ImagerySetting, haze: number): (name: ColorName) => string {
     const lighting = light ?? 'neutral';
     const [zenith, sky, horizon] = SKY_COLORS[season][lighting];
-    const { illuminant, ...lightColors } = LIGHT_COLORS[lighting];
-    const surfaceEntries = Object.entries({ ...MATERIAL_COLORS, ...SEASON_COLORS[season] }).map(([name, color]) => {
-        const litColor = blendColors(color, illuminant, (surface, source) => (surface * source) / 255);
-        return [name, blendColors(litColor, sky, (near, far) => near + (far - near) * haze)];
-    });
-    const surfaceColors = Object.fromEntries(surfaceEntries) as Record<SurfaceColorName, string>;
-    return { ...surfaceColors, ...EMISSIVE_COLORS, ...lightColors, zenith, sky, horizon };
+    const { highlight, shadow, ...lightColors } = LIGHT_COLORS[lighting];
+    const hazeColor = blendColors([zenith, sky], (upper, lower) => (upper + lower) / 2);
+    const surfaceColors = { ...MATERIAL_COLORS, ...SEASON_COLORS[season] };
+    const colors = { ...surfaceColors, ...EMISSIVE_COLORS, ...lightColors, zenith, sky, horizon };
+
+    const shadeChannel = (surface: number, low: number, high: number, far: number) =>
+        interpolate(interpolate(low, high, surface / 255), far, haze);
+    return (name) =>
+        name in surfaceColors ? blendColors([colors[name], shadow, highlight, hazeColor], shadeChannel) : colors[name];
 }

@@ -1,6 +1,16 @@
 import { traceEllipse, traceRectangle } from '@/components/drawing/geometry';
 import type { Season } from '@/engine';
-import { fillPath, type Motif, strokePath, traceEach, traceLeaf, traceSparkle, traceTuft } from './shapes';
+import {
+    fillPath,
+    type Motif,
+    strokePath,
+    traceConifer,
+    traceEach,
+    traceLeaf,
+    traceMound,
+    traceSparkle,
+    traceTuft,
+} from './shapes';
 
 export const SCENE_SIZE = { width: 360, height: 400 };
 
@@ -39,12 +49,20 @@ export const FAR_RIDGE: Motif = [
 ];
 
 export const NEAR_RIDGE: Motif = [
-    fillPath('ridge', 'M0 160Q26 146 52 160T110 168Q140 160 170 172T240 168Q276 150 306 160T360 154V184H0Z'),
+    fillPath(
+        ['ridge', 'ridge', 'horizon'],
+        'M0 154Q26 138 52 152T110 160Q140 150 170 162T240 158Q276 142 306 152T360 146V186H0Z',
+    ),
 ];
 
 const VALLEY_FLOOR = traceRectangle(0, HORIZON_Y, SCENE_SIZE.width, SCENE_SIZE.height - HORIZON_Y);
 
-export const PLAIN: Motif = [fillPath('groundLight', VALLEY_FLOOR)];
+// prettier-ignore
+export const PLAIN: Motif = [
+    fillPath('horizon', VALLEY_FLOOR),
+    fillPath('groundShade', traceEach(traceConifer, [[14, 184, 15], [24, 182, 20], [34, 182, 14], [138, 188, 12], [147, 190, 16], [156, 190, 11]])),
+    fillPath(['ground', 'groundLight'], 'M0 182Q60 170 130 185T260 186 360 180V240H0Z'),
+];
 
 export const OPEN_WATER: Motif = [
     fillPath(['horizon', 'water', 'water', 'water'], VALLEY_FLOOR),
@@ -61,13 +79,23 @@ const CREST = 'M-170-34C-110-42-50-26 10-21';
 // prettier-ignore
 const GRASS = fillPath('groundShade', traceEach(traceTuft, [[-84, 20, 7], [-34, 22, 6], [78, 8, 6], [-92, -18, 5]]), 0.55);
 
+// Thickets behind the crest, which separate one depth from the next.
+// prettier-ignore
+const THICKETS: Motif = [
+    fillPath('groundShade', traceEach(traceMound, [[-104, -34, 24], [-70, -28, 22], [-38, -23, 15], [70, -7, 13]]), 0.5),
+    fillPath('groundShade', traceEach(traceMound, [[-118, -33, 18], [-88, -30, 16], [-54, -24, 12], [60, -12, 9]])),
+];
+
 export const HILL: Motif = [
-    fillPath(['ground', 'groundLight'], `${CREST}C70-16 110-6 170 18S330 44 480 24V130H-170Z`),
-    fillPath('sand', 'M96-7C84 4 116 10 98 26S62 60 92 100H128C88 60 130 44 122 22S94 4 103-5Z', 0.7),
+    ...THICKETS,
+    fillPath(['ground', 'groundLight', 'groundLight'], `${CREST}C70-16 110-6 170 18S330 44 480 24V190H-170Z`),
+    fillPath('groundShade', 'M-170-34C-130-39-96-34-60-29C-96-14-70 6-20 16S40 34 10 44-110 50-170 70Z', 0.16),
+    fillPath('trail', 'M96-7C84 4 116 10 98 26S62 60 92 100H128C88 60 130 44 122 22S94 4 103-5Z', 0.8),
     GRASS,
 ];
 
 export const HEADLAND: Motif = [
+    ...THICKETS,
     fillPath('foam', 'M-170 0H90Q126 10 116 20C100 36 40 38-10 38S-120 48-170 46Z', 0.35),
     fillPath('soil', 'M-170 0H90L106 8 107 15C94 30 40 33-10 33S-120 42-170 40Z'),
     fillPath(['ground', 'ground', 'groundLight'], `${CREST}C60-17 94-6 106 8C94 23 40 26-10 26S-120 35-170 33Z`),

@@ -55,15 +55,17 @@ export const LANTERN: Motif = [
 ];
 
 // prettier-ignore
-const TERRACES = [[0, 6, 31, 10], [-5, -6, 26, 8.5], [-10, -17, 19, 6.5]];
+const SEEDLINGS = [[-26, 12, 9], [-11, 14, 9], [4, 14, 9], [19, 12, 9], [-21, 1, 7], [-9, 2, 7], [3, 2, 7], [15, 1, 7], [-17, -8, 5], [-7, -7, 5], [2, -7, 5], [11, -8, 5]];
 
 // prettier-ignore
 export const FIELD: Motif = [
-    ...TERRACES.flatMap(([x, y, radiusX, radiusY]) => [
-        fillPath('soil', traceEllipse(x, y + 3, radiusX + 1.5, radiusY + 1.5)),
-        fillPath('crop', traceEllipse(x, y, radiusX, radiusY)),
-    ]),
-    fillPath('groundShade', traceEach(traceTuft, [[-20, 12, 6], [-9, 14, 6], [2, 14, 6], [13, 12, 6], [23, 8, 6], [-19, -1, 5], [-8, 1, 5], [3, 0, 5], [13, -4, 5], [-20, -15, 6], [-10, -14, 6], [0, -15, 6]])),
+    fillPath('sand', 'M-70-27Q-20-30 16-24L34 16Q-10 26-70 19Z'),
+    fillPath('crop', 'M-70-25L-20-26-24-16-70-15ZM-70 1L-31 1-39 19-70 17Z'),
+    fillPath('willow', 'M-17-26L14-22 18-15-21-16ZM-70-13L-25-14-30-1-70-1Z'),
+    fillPath('soil', 'M-22-14L18-13 31 15Q0 21-36 19Z'),
+    strokePath('bark', 1.4, 'M-12-13L-20 18M-2-13L-4 18M6-12L13 16', 0.7),
+    strokePath('sand', 0.7, 'M-70-20H-23M-70-7H-28M-70 7H-34M-70 13H-37M-18-21L15-19', 0.8),
+    fillPath('crop', traceEach(traceTuft, SEEDLINGS)),
 ];
 
 export const ROCK: Motif = [
