@@ -23,7 +23,7 @@ export const ROSE_RADII = {
 const NATAL_BADGE_PITCH = 16.5;
 /** Upright square badges this far apart stay clear of each other at every rotation of the rose. */
 const PERIOD_BADGE_PITCH_DEGREES = 9;
-const ARC_BADGE_OFFSETS_DEGREES = [0, 10, -10, 15, -15, 20, -20];
+const ARC_BADGE_OFFSETS_DEGREES = [0, 5, -5, 10, -10, 15, -15, 20, -20];
 
 interface Direction {
     star: CompassStar;
@@ -94,8 +94,9 @@ function layOutPeriod(directions: Direction[]): Pick<RoseLayout, 'badges' | 'arc
     const arcs = directions
         .filter(({ arcDegrees }) => arcDegrees > MOUNTAIN_DEGREES)
         .map((direction, index) => ({ ...direction, radius: ROSE_RADII.arcs[index] }));
-    for (const { star, bearing, radius } of arcs) {
-        const badgeBearing = findFreeBearing(bearing, takenBearings);
+    const preferredBearings = spreadBearings(arcs);
+    for (const [index, { star, radius }] of arcs.entries()) {
+        const badgeBearing = findFreeBearing(preferredBearings[index], takenBearings);
         takenBearings.push(badgeBearing);
         badges.push({
             star,

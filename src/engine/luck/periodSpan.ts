@@ -2,8 +2,10 @@ import { type CivilDate, fromEpochDay, MAX_YEAR, MIN_YEAR, toEpochDay } from '..
 import { getMonthPillar, getYearPillar } from '../calendar/pillarCycles';
 import { findMonthOrdinal, getJeolOrdinal, getSajuYear, getTermInstant } from '../calendar/solarTerms';
 import type { Pillar } from '../sexagenary';
-import type { ClockSettings } from '../time/correction';
-import { toLocalDateTime } from '../time/wallClock';
+import { type ClockSettings, getCorrectedOffset } from '../time/correction';
+import { MS_PER_DAY } from '../time/units';
+import { findPeriodIndex, toLocalDateTime } from '../time/wallClock';
+import { getZoneHistory } from '../time/zoneHistory';
 import type { PillarPosition } from '../types';
 import { getDayPillar } from './calendarMonth';
 import { listHourlyLuck } from './hourlyLuck';
@@ -49,6 +51,10 @@ function listDateSpans(date: CivilDate, settings: ClockSettings): PeriodSpan[] {
         startInstant,
         endInstant,
     }));
+    // A zone that crossed the date line skipped a whole date.
+    if (hours.length === 0) {
+        return [];
+    }
     const { startInstant } = hours[0];
     const { endInstant } = hours[hours.length - 1];
     return [{ unit: 'day', pillar: getDayPillar(date), startInstant, endInstant }, ...hours];
@@ -79,10 +85,11 @@ export function findAdjacentInstant(span: PeriodSpan, step: -1 | 1, settings: Cl
     return findPeriodSpan(span.unit, adjacentSpan.startInstant, settings) ? adjacentSpan.startInstant : instant;
 }
 
-/** The midpoint of the span in which the day pillar is that of `date`. */
-export function getMiddayInstant(date: CivilDate, settings: ClockSettings): number {
-    const [{ startInstant, endInstant }] = listDateSpans(date, settings);
-    return (startInstant + endInstant) / 2;
+/** The instant of 12:00 corrected time on `date`. */
+export function getMiddayInstant({ year, month, day }: CivilDate, settings: ClockSettings): number {
+    const noon = (toEpochDay(year, month, day) + 0.5) * MS_PER_DAY;
+    const history = getZoneHistory(settings.timeZone);
+    return noon - getCorrectedOffset(history[findPeriodIndex(history, noon)], settings);
 }
 
 /** The local date at the midpoint of `span`, clamped to 1900–2100. */

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Colors, Radii, Spacing } from '@/Theme';
+import { Spacing } from '@/Theme';
 
 export const styles = StyleSheet.create({
-    plane: { alignSelf: 'center', gap: Spacing.tight },
+    plane: { gap: Spacing.tight },
     corners: { flexDirection: 'row', justifyContent: 'space-between' },
-    plot: { overflow: 'hidden', borderRadius: Radii.tile, backgroundColor: Colors.bar },
 });

@@ -11,12 +11,12 @@ import { Colors } from '@/Theme';
 import { type ClimateFactor, formatClimateValue } from '../climateFactors';
 import PlaneGrid from '../PlaneGrid/PlaneGrid';
 import PlaneLabel from '../PlaneLabel/PlaneLabel';
-import { DOT_SIZE, LABEL_SIZE, layOutPlane, PLANE_HEIGHT } from '../planeLayout';
+import { LABEL_GAP, LABEL_SIZE, layOutPlane, PLANE_HEIGHT } from '../planeLayout';
 import { styles } from './ClimatePlane.styles';
 
 const FACTOR_RADIUS = 3.5;
 // A ring, so that the total stays visible around a factor with the same value.
-const TOTAL_RADIUS = DOT_SIZE.width / 2 - 1;
+const TOTAL_RADIUS = 6.5;
 
 interface ClimatePlaneProps {
     climate: Climate;
@@ -26,7 +26,7 @@ interface ClimatePlaneProps {
 /** The factors and their total on both axes at once. */
 export default function ClimatePlane({ climate, factors }: ClimatePlaneProps) {
     const { t } = useTranslation('analysis');
-    const width = useCardWidth();
+    const width = useCardWidth() - LABEL_GAP - LABEL_SIZE.width;
     const markers = layOutPlane(climate, width);
     const factorDots = markers.filter(({ name }) => name !== 'total').map(({ dot }) => dot);
     const [total] = markers.filter(({ name }) => name === 'total');
@@ -39,7 +39,7 @@ export default function ClimatePlane({ climate, factors }: ClimatePlaneProps) {
     );
 
     const renderCorners = (warmth: 'warm' | 'cold') => (
-        <View aria-hidden style={styles.corners}>
+        <View aria-hidden style={[styles.corners, { width }]}>
             {(['dry', 'wet'] as const).map((wetness) => (
                 <AppText key={wetness} variant="caption" tone="secondary" isDense>
                     {t(`climate.plane.corners.${warmth}.${wetness}`)}
@@ -49,9 +49,9 @@ export default function ClimatePlane({ climate, factors }: ClimatePlaneProps) {
     );
 
     return (
-        <View style={[styles.plane, { width }]}>
+        <View style={styles.plane}>
             {renderCorners('warm')}
-            <View style={styles.plot}>
+            <View>
                 <Drawing label={descriptions.join(' ')} width={width} height={PLANE_HEIGHT}>
                     <PlaneGrid width={width} />
                     <Path
@@ -63,7 +63,7 @@ export default function ClimatePlane({ climate, factors }: ClimatePlaneProps) {
                         strokeDasharray={[3, 3]}
                     />
                     <Path
-                        d={markers.map(({ dot, labelCentre }) => traceLine([dot, labelCentre])).join('')}
+                        d={markers.map(({ dot, labelAnchor }) => traceLine([dot, labelAnchor])).join('')}
                         stroke={Colors.textSecondary}
                     />
                     <Path
@@ -77,8 +77,12 @@ export default function ClimatePlane({ climate, factors }: ClimatePlaneProps) {
                         fill={Colors.text}
                     />
                 </Drawing>
-                {markers.map(({ name, labelCentre }) => (
-                    <Anchored key={name} centre={labelCentre} {...LABEL_SIZE}>
+                {markers.map(({ name, labelAnchor }) => (
+                    <Anchored
+                        key={name}
+                        centre={{ ...labelAnchor, x: labelAnchor.x + LABEL_SIZE.width / 2 }}
+                        {...LABEL_SIZE}
+                    >
                         <PlaneLabel
                             title={t(`climate.plane.markers.${name}`)}
                             character={factors.find((factor) => factor.name === name)?.character ?? null}

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { CLIMATE_SCORE_LIMIT } from '@/engine';
-import { ClimateColors, Colors } from '@/Theme';
+import { ClimateColors, Colors, Radii } from '@/Theme';
 import { PLANE_HEIGHT, toPlanePoint } from '../planeLayout';
 
 const GRID_VALUES = Array.from({ length: 2 * CLIMATE_SCORE_LIMIT + 1 }, (_, index) => index - CLIMATE_SCORE_LIMIT);
@@ -26,7 +26,8 @@ export default function PlaneGrid({ width }: PlaneGridProps) {
                     <Stop offset={1} stopColor={ClimateColors.warmth.negative} stopOpacity={0.3} />
                 </LinearGradient>
             </Defs>
-            <Rect width={width} height={PLANE_HEIGHT} fill={`url(#${gradientId})`} />
+            <Rect width={width} height={PLANE_HEIGHT} rx={Radii.tile} fill={Colors.bar} />
+            <Rect width={width} height={PLANE_HEIGHT} rx={Radii.tile} fill={`url(#${gradientId})`} />
             <Path d={GRID_VALUES.map(traceGridLines).join('')} stroke={Colors.text} strokeOpacity={0.07} />
             <Path d={traceGridLines(0)} stroke={Colors.switchTrack} />
         </>
