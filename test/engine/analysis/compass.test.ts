@@ -1,4 +1,4 @@
-import { getNatalMarkers, getPeriodMarkers, MOUNTAINS } from '@/engine/analysis';
+import { getMountainAt, getNatalMarkers, getPeriodMarkers, MOUNTAINS } from '@/engine/analysis';
 import { parsePillarHanja } from '@/engine/sexagenary';
 
 import { parseChart } from './support';
@@ -144,4 +144,13 @@ describe('period markers', () => {
     test("count the twelve stars from the period's branch", () => {
         expect(findMarker(getPeriodMarkers('day', parsePillarHanja('丁卯')), 'twelveStar.postHorse').hanja).toBe('巳');
     });
+});
+
+test.each([
+    [7, '子'],
+    [8, '癸'],
+    [353, '子'],
+    [-90, '酉'],
+])('bearing %i is on the mountain %s', (bearing, expected) => {
+    expect(getMountainAt(bearing).hanja).toBe(expected);
 });

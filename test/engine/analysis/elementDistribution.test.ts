@@ -1,4 +1,4 @@
-import { computeElementDistribution } from '@/engine/analysis';
+import { computeElementDistribution, sumElementShares } from '@/engine/analysis';
 
 import { assertForRandomCharts, parseBranch, parseChart, parseStem } from './support';
 
@@ -54,4 +54,11 @@ test('counts total the number of visible characters', () => {
     assertForRandomCharts((pillars) => {
         expect(sumField(computeElementDistribution(pillars), 'count')).toBe(pillars.hour ? 8 : 6);
     });
+});
+
+test('three pillars total six characters', () => {
+    // The lesser hidden stems are 甲, 壬 and 丙己: 6 + 4 × 0.3.
+    const shares = computeElementDistribution(parseChart('己卯 丙子 戊午'));
+
+    expect(sumElementShares(shares)).toEqual({ count: 6, weight: 7.2, percentage: 100 });
 });
