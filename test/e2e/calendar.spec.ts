@@ -73,7 +73,7 @@ test('a tapped day shows its luck and its twelve hours', async ({ page }) => {
 
     const hours = page.getByRole('list', { name: 'Hours of the day' }).getByRole('listitem');
     await expect(page.getByRole('group', { name: 'Daily luck' })).toContainText(
-        '甲 Indirect Wealth子 Hurting OfficerDeath',
+        'StemIndirect WealthBranchHurting OfficerLife stageDeath',
     );
     await expect(hours).toHaveCount(12);
     await expect(hours.nth(6)).toHaveText('11:00–13:00庚午PeerBath');

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import TermHeading from '@/components/terms/TermHeading/TermHeading';
@@ -16,7 +17,7 @@ interface MonthEventsProps {
 }
 
 /** The month's solar terms and holidays, under the full names for which a grid cell has no room. */
-export default function MonthEvents({ days, holidayTitles }: MonthEventsProps) {
+export default memo(function MonthEvents({ days, holidayTitles }: MonthEventsProps) {
     const { t } = useTranslation('calendar');
     const eventDays = days
         .map((day) => ({ ...day, holidayTitle: holidayTitles.get(formatDate(day.date)) }))
@@ -43,4 +44,4 @@ export default function MonthEvents({ days, holidayTitles }: MonthEventsProps) {
             ))}
         </Card>
     );
-}
+});

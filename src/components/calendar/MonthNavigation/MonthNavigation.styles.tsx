@@ -13,5 +13,6 @@ export const styles = StyleSheet.create({
         borderRadius: Radii.tile,
     },
     title: { flexShrink: 1 },
+    today: { paddingHorizontal: 8 },
     rangeNote: { paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.tight },
 });

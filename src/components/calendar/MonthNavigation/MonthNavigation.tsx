@@ -46,7 +46,7 @@ export default function MonthNavigation({ month, currentMonth, onStep, onSelect 
                     </AppText>
                     <Icon name="chevron-down" size={FontSizes.subtitle} color={Colors.accent} />
                 </Touchable>
-                <Chip label={t('today')} onPress={() => onSelect(currentMonth)} />
+                <Chip label={t('today')} onPress={() => onSelect(currentMonth)} style={styles.today} />
                 <RoundButton
                     icon="chevron-back"
                     label={t('previousMonth')}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import TermButton from '@/components/terms/TermButton/TermButton';
@@ -24,7 +25,10 @@ interface MonthPillarsProps {
 }
 
 /** The year and month pillars on both sides of the month's jeol. */
-export default function MonthPillars({ calendarMonth: { jeol, beforeJeol, afterJeol }, chart }: MonthPillarsProps) {
+export default memo(function MonthPillars({
+    calendarMonth: { jeol, beforeJeol, afterJeol },
+    chart,
+}: MonthPillarsProps) {
     const { t } = useTranslation('calendar');
     const language = useLanguage();
     const jeolKey = `solarTerm.${jeol.id}` as const;
@@ -55,4 +59,4 @@ export default function MonthPillars({ calendarMonth: { jeol, beforeJeol, afterJ
             </TermButton>
         </View>
     );
-}
+});

@@ -25,6 +25,7 @@ export default function PeriodPillar({ pillar, chart }: PeriodPillarProps) {
                 <TermLabel
                     concept={createTenGodConcept(chart.pillars.day.stem, 'stem', pillar.stem, chart.gender)}
                     variant="caption"
+                    style={styles.tenGod}
                 />
             )}
         </View>

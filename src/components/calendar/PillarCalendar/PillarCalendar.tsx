@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useMemo } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useMemo } from 'react';
 import Card from '@/components/ui/Card/Card';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import { formatDate } from '@/content/dateFormat';
@@ -14,7 +14,6 @@ import { useCalendarSelection } from '@/hooks/useCalendarSelection';
 import { useHolidayTitles } from '@/hooks/useHolidayTitles';
 import { useScrollReveal } from '@/hooks/useScrollReveal';
 import DayCard from '../DayCard/DayCard';
-import HourGrid from '../HourGrid/HourGrid';
 import MonthEvents from '../MonthEvents/MonthEvents';
 import MonthGrid from '../MonthGrid/MonthGrid';
 import MonthNavigation from '../MonthNavigation/MonthNavigation';
@@ -43,7 +42,10 @@ export default function PillarCalendar({ clock, chart, now, header }: PillarCale
     const { year, month } = selectedDate;
     const calendarMonth = useMemo(() => getCalendarMonth(year, month, timeZone), [year, month, timeZone]);
     const holidayTitles = useHolidayTitles(year, now);
-    const days = calendarMonth.weeks.flat().filter((day) => day.inMonth);
+    const days = useMemo(() => calendarMonth.weeks.flat().filter((day) => day.inMonth), [calendarMonth]);
+    // The grid is drawn first, and the cards below it follow.
+    const deferredDay = useDeferredValue(days[selectedDate.day - 1]);
+    const deferredDays = useDeferredValue(days);
 
     const { scrollViewProps, handleAnchorLayout, revealBelowAnchor } = useScrollReveal(DAY_CARD_VISIBLE_HEIGHT);
     const handleSelectDate = useCallback(
@@ -78,13 +80,13 @@ export default function PillarCalendar({ clock, chart, now, header }: PillarCale
                 </MonthSwipeArea>
             </Card>
             <DayCard
-                day={days[selectedDate.day - 1]}
-                holidayTitle={holidayTitles.get(formatDate(selectedDate))}
+                day={deferredDay}
+                holidayTitle={holidayTitles.get(formatDate(deferredDay.date))}
                 chart={chart}
-            >
-                <HourGrid date={selectedDate} clock={clock} chart={chart} now={now} />
-            </DayCard>
-            <MonthEvents days={days} holidayTitles={holidayTitles} />
+                clock={clock}
+                now={now}
+            />
+            <MonthEvents days={deferredDays} holidayTitles={holidayTitles} />
         </ScrollBody>
     );
 }
