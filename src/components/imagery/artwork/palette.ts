@@ -74,8 +74,8 @@ const SKY_COLORS: Record<Season, Record<Lighting, [string, string, string]>> = {
 const LIGHT_COLORS = {
     dawn: { highlight: '#FCEEF0', shadow: '#0C0620', sun: '#FF7A59', corona: '#FF9A6B', window: '#FFD27A', rain: '#5F7FB8' },
     day: { highlight: '#FFFFFF', shadow: '#000000', sun: '#FFD23F', corona: '#FFFBE0', window: '#8A5A3C', rain: '#3670B0' },
-    dusk: { highlight: '#E4C6D4', shadow: '#160434', sun: '#FFDD8A', corona: '#FFDD8A', window: '#FFD27A', rain: '#F1E4FA' },
-    night: { highlight: '#93A2E0', shadow: '#060A3C', sun: '#F2603F', corona: '#FF8A6B', window: '#FFD27A', rain: '#A9C4F0' },
+    dusk: { highlight: '#E4C6CC', shadow: '#06001C', sun: '#FFDD8A', corona: '#FFDD8A', window: '#FFD27A', rain: '#F1E4FA' },
+    night: { highlight: '#8A9CE2', shadow: '#000024', sun: '#F2603F', corona: '#FF8A6B', window: '#FFD27A', rain: '#A9C4F0' },
     neutral: { highlight: '#FAF5EC', shadow: '#14100A', sun: '#E2533B', corona: '#F08A66', window: '#8A5A3C', rain: '#5F7FA8' },
 } satisfies Record<Lighting, Record<string, string>>;
 

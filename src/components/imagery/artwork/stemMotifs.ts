@@ -88,7 +88,7 @@ export const JEWELS: Motif = [
     fillPath('starlight', 'M0-48L-9-34-5-4-3-33Z' + traceEach(traceSparkle, [[14, -45, 6], [-18, -39, 4.5], [28, -12, 3.5]])),
 ];
 
-export const SUN: Motif = [...createHalo('sun', 0, 0, 56), fillPath('sun', traceEllipse(0, 0, 23))];
+export const SUN: Motif = [...createHalo('corona', 0, 0, 56), fillPath('sun', traceEllipse(0, 0, 23))];
 
 export const MOUNTAIN: Motif = [
     fillPath(
