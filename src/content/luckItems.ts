@@ -25,8 +25,8 @@ export interface LuckItem {
     description: string;
 }
 
-export function getMonthName(month: number, t: TFunction<'chart'>): string {
-    return t(`luck.monthNames.${month - 1}`);
+export function listMonthNames(t: TFunction<'chart'>): string[] {
+    return t('luck.monthNames', { returnObjects: true });
 }
 
 function listPeriodYears(timeline: LuckTimeline, period: MajorLuck | null): YearlyLuck[] {
@@ -62,13 +62,14 @@ export function listYearlyItems(timeline: LuckTimeline, period: MajorLuck | null
 }
 
 export function listMonthlyItems(timeline: LuckTimeline, year: number, t: TFunction<'chart'>): LuckItem[] {
+    const monthNames = listMonthNames(t);
     return listMonthlyLuck(year, timeline.timeZone).map((month) => {
         const start = month.jeol?.localDateTime;
         return {
             pillar: month,
             years: [year],
             month,
-            label: start ? t('luck.monthDay', { ...start, monthName: getMonthName(start.month, t) }) : UNKNOWN_VALUE,
+            label: start ? t('luck.monthDay', { ...start, monthName: monthNames[start.month - 1] }) : UNKNOWN_VALUE,
             description: start
                 ? t('luck.monthlyCell', { date: formatDate(start) })
                 : t('luck.monthlyCellWithoutDate', { number: month.index + 1 }),
