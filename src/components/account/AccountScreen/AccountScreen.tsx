@@ -4,7 +4,7 @@ import Card from '@/components/ui/Card/Card';
 import FormBody from '@/components/ui/FormBody/FormBody';
 import Screen from '@/components/ui/Screen/Screen';
 import TopBar from '@/components/ui/TopBar/TopBar';
-import { useNamedMember } from '@/hooks/community/useSession';
+import { useMember } from '@/hooks/community/useSession';
 import { useSessionSync } from '@/hooks/community/useSessionSync';
 import { useGoBack } from '@/hooks/useGoBack';
 import AccountActions from '../AccountActions/AccountActions';
@@ -16,7 +16,7 @@ import SignInPrompt from '../SignInPrompt/SignInPrompt';
 export default function AccountScreen() {
     const { t } = useTranslation(['account', 'errors']);
     const goBack = useGoBack('/settings');
-    const member = useNamedMember();
+    const member = useMember();
     useSessionSync();
 
     return (

@@ -17,7 +17,7 @@ export default function BlockedMembersCard() {
         return (
             <ActionRow
                 key={memberId}
-                title={nickname ?? t('blocks.noNickname')}
+                title={nickname ?? t('nickname.none')}
                 actionLabel={t('blocks.unblock')}
                 onAction={() => showOutcome(setBlocked({ memberId, isBlocked: false }).unwrap(), t('blocks.unblocked'))}
             />

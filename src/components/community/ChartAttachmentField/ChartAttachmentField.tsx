@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import ChartPicker from '@/components/library/ChartPicker/ChartPicker';
 import Card from '@/components/ui/Card/Card';
 import Chip from '@/components/ui/Chip/Chip';
@@ -22,6 +23,11 @@ export default function ChartAttachmentField({ control }: ChartAttachmentFieldPr
     const { field: chart } = useController({ control, name: 'chart' });
     const { field: isNameShared } = useController({ control, name: 'isNameShared' });
     const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+    function handleOpenPicker() {
+        Keyboard.dismiss();
+        setIsPickerOpen(true);
+    }
 
     function handleSelect(profile: ChartProfile) {
         const { pillars } = computePillars(profile);
@@ -56,7 +62,7 @@ export default function ChartAttachmentField({ control }: ChartAttachmentFieldPr
                         icon="grid-outline"
                         title={t('chart.attach')}
                         description={t('chart.attachDescription')}
-                        onPress={() => setIsPickerOpen(true)}
+                        onPress={handleOpenPicker}
                     />
                 </Card>
             )}

@@ -41,7 +41,11 @@ export default function CommentForm({ ref, postId, comments, draftStore, onCreat
 
     useImperativeHandle(ref, () => ({
         startEditing(comment) {
-            startEditing(comment);
+            if (!isEditing) {
+                startEditing(comment);
+            } else if (comment.id !== draft?.id) {
+                setErrorMessage(t('comments.finishEditing'));
+            }
             inputRef.current?.focus();
         },
     }));

@@ -1,5 +1,8 @@
+import type { Post } from '@contract/posts';
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 import FloatingButton from '@/components/library/FloatingButton/FloatingButton';
 import EmptyState from '@/components/ui/EmptyState/EmptyState';
 import RoundButton from '@/components/ui/RoundButton/RoundButton';
@@ -26,6 +29,15 @@ export default function FeedScreen() {
     const isModerator = useIsModerator();
     const requireSignIn = useRequireSignIn();
     const now = useNow();
+    const listRef = useRef<FlatList<Post>>(null);
+    const ownNewestPostId = member && posts?.[0]?.authorId === member.id ? posts[0].id : null;
+
+    // Brings a post that the member has just published into view.
+    useEffect(() => {
+        if (ownNewestPostId !== null) {
+            listRef.current?.scrollToOffset({ offset: 0, animated: false });
+        }
+    }, [ownNewestPostId]);
 
     return (
         <Screen hasTabBar>
@@ -40,7 +52,7 @@ export default function FeedScreen() {
                 <RoundButton
                     icon={member ? 'person-circle-outline' : 'log-in-outline'}
                     label={member ? t('account:title') : t('account:signIn.action')}
-                    onPress={() => router.navigate(member?.nickname ? '/account' : '/sign-in')}
+                    onPress={() => router.navigate(member ? '/account' : '/sign-in')}
                 />
             </TopBar>
             <TagFilter
@@ -51,6 +63,7 @@ export default function FeedScreen() {
             {member?.banned && <PinnedBanner icon="ban-outline" message={t('errors:request.banned')} />}
             <PagedList
                 key={tag}
+                ref={listRef}
                 query={query}
                 items={posts}
                 getKey={(post) => post.id}

@@ -1,6 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type ListRenderItem, RefreshControl, View } from 'react-native';
+import { FlatList, type FlatListProps, RefreshControl, View } from 'react-native';
 import { styles as floatingButtonStyles } from '@/components/library/FloatingButton/FloatingButton.styles';
 import Button from '@/components/ui/Button/Button';
 import LoadingState from '@/components/ui/LoadingState/LoadingState';
@@ -12,33 +12,32 @@ import ErrorBanner from '../ErrorBanner/ErrorBanner';
 import RequestFailure from '../RequestFailure/RequestFailure';
 import { styles } from './PagedList.styles';
 
-interface PagedListProps<Item> {
+interface PagedListProps<Item> extends Pick<
+    FlatListProps<Item>,
+    'renderItem' | 'onContentSizeChange' | 'onViewableItemsChanged'
+> {
     ref?: Ref<FlatList<Item>>;
     query: PagedQuery<Item>;
     /** `undefined` while there is nothing to show yet. */
     items: Item[] | undefined;
     getKey: (item: Item) => string;
-    renderItem: ListRenderItem<Item>;
     emptyState: ReactNode;
     header?: ReactNode;
     /** Also called on pull to refresh, for the other data on the screen. */
     onRefresh?: () => void;
-    onContentSizeChange?: (width: number, height: number) => void;
     hasFloatingButton?: boolean;
 }
 
 /** An endless list from the server, with pull to refresh and its loading, failure and offline states. */
 export default function PagedList<Item>({
-    ref,
     query,
     items,
     getKey,
-    renderItem,
     emptyState,
     header,
     onRefresh,
-    onContentSizeChange,
     hasFloatingButton,
+    ...listProps
 }: PagedListProps<Item>) {
     const { t } = useTranslation('community');
     const [isRefreshing, setIsRefreshing] = useState(false);
@@ -66,12 +65,12 @@ export default function PagedList<Item>({
         <>
             <ErrorBanner error={error} onRetry={() => refetch()} />
             <FlatList
-                ref={ref}
+                {...listProps}
                 data={items}
                 keyExtractor={getKey}
-                renderItem={renderItem}
+
                 onEndReached={handleEndReached}
-                onContentSizeChange={onContentSizeChange}
+
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[scrollBodyStyles.content, hasFloatingButton && floatingButtonStyles.clearance]}
                 refreshControl={

@@ -64,7 +64,7 @@ export default function PostForm({ draftStore, editedPost, onSent }: PostFormPro
                     action={{ label: t('compose.startNew'), onPress: () => setIsDiscardDialogOpen(true) }}
                 />
             )}
-            <FormBody>
+            <FormBody keyboardDismissMode="interactive">
                 <Card>
                     <PostTextFields control={form.control} isReadOnly={form.isSubmitting} />
                 </Card>

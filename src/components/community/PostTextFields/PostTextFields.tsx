@@ -7,13 +7,17 @@ import { useErrorMessages } from '@/hooks/community/useErrorMessages';
 import type { PostFormControl } from '@/hooks/community/usePostForm';
 import { styles } from './PostTextFields.styles';
 
+const COUNTER_THRESHOLD = 0.75;
+
 interface PostTextFieldsProps {
     control: PostFormControl;
     isReadOnly: boolean;
 }
 
-function formatLength(text: string, { max }: LengthRange): string {
-    return `${countCharacters(text)} / ${max}`;
+/** The counter appears only near the limit. */
+function formatLength(text: string, { max }: LengthRange): string | undefined {
+    const characterCount = countCharacters(text);
+    return characterCount >= max * COUNTER_THRESHOLD ? `${characterCount} / ${max}` : undefined;
 }
 
 export default function PostTextFields({ control, isReadOnly }: PostTextFieldsProps) {

@@ -1,13 +1,13 @@
 import type { Comment } from '@contract/comments';
 import type { Post } from '@contract/posts';
-import { type Ref, useRef } from 'react';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FlatList } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '@/components/ui/AppText/AppText';
 import { usePagedItems } from '@/hooks/community/usePagedItems';
 import { REFETCH_OPTIONS } from '@/hooks/community/useRefetch';
+import { useRevealComment } from '@/hooks/community/useRevealComment';
 import { useNow } from '@/hooks/useNow';
 import { useListCommentsInfiniteQuery } from '@/store/community/commentsApi';
 import CommentBox from '../CommentBox/CommentBox';
@@ -31,31 +31,20 @@ export default function Thread({ post, commentFormRef, onOpenMenu, onRefresh }: 
     const now = useNow();
     const query = useListCommentsInfiniteQuery(post.id, REFETCH_OPTIONS);
     const comments = usePagedItems(query);
-    const listRef = useRef<FlatList<Comment>>(null);
-    const sentCommentId = useRef<string | null>(null);
-
-    // Scrolling to the end also loads the remaining pages, until the member's new comment is in view.
-    function handleContentSizeChange(_width: number, height: number) {
-        if (sentCommentId.current !== null) {
-            listRef.current?.scrollToOffset({ offset: height });
-        }
-        if (comments?.some((comment) => comment.id === sentCommentId.current)) {
-            sentCommentId.current = null;
-        }
-    }
+    const { revealComment, listProps } = useRevealComment(query);
 
     return (
         // The view measures itself from its parent, which starts below the top inset.
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.container}>
             <PagedList
-                ref={listRef}
+                {...listProps}
                 query={query}
                 items={comments}
                 getKey={(comment) => comment.id}
                 renderItem={({ item }) => <CommentCard comment={item} now={now} onOpenMenu={onOpenMenu} />}
                 header={<PostContent post={post} now={now} onOpenMenu={onOpenMenu} />}
                 onRefresh={onRefresh}
-                onContentSizeChange={handleContentSizeChange}
+
                 emptyState={
                     <AppText tone="secondary" style={styles.emptyMessage}>
                         {t('comments.empty')}
@@ -63,12 +52,7 @@ export default function Thread({ post, commentFormRef, onOpenMenu, onRefresh }: 
                 }
             />
             {post.status === 'visible' && (
-                <CommentBox
-                    ref={commentFormRef}
-                    postId={post.id}
-                    comments={comments}
-                    onCreated={(id) => (sentCommentId.current = id)}
-                />
+                <CommentBox ref={commentFormRef} postId={post.id} comments={comments} onCreated={revealComment} />
             )}
         </KeyboardAvoidingView>
     );

@@ -9,7 +9,7 @@ import { useMember } from '@/hooks/community/useSession';
 export default function AccountSettings() {
     const { t } = useTranslation(['account', 'common']);
     const router = useRouter();
-    const nickname = useMember()?.nickname;
+    const member = useMember();
 
     return (
         <Card title={t('common:tabs.community')}>
@@ -18,8 +18,8 @@ export default function AccountSettings() {
                     role="link"
                     icon="person-circle-outline"
                     title={t('title')}
-                    value={nickname ?? t('signIn.action')}
-                    onPress={() => router.navigate(nickname ? '/account' : '/sign-in')}
+                    value={member ? (member.nickname ?? t('nickname.none')) : t('signIn.action')}
+                    onPress={() => router.navigate(member ? '/account' : '/sign-in')}
                 />
                 <PolicyLinks />
             </View>
