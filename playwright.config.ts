@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { PREVIEW_PORT } from './test/e2e/support/ports';
+import { CONTROL_PORT, PREVIEW_PORT } from './test/e2e/support/ports';
 import { findChromium } from './tools/findChromium';
 
 export default defineConfig({
@@ -24,6 +24,12 @@ export default defineConfig({
             port: PREVIEW_PORT,
             timeout: 600_000,
             reuseExistingServer: !process.env.CI,
+        },
+        {
+            command: 'node --import tsx test/e2e/support/runCommunityServer.ts',
+            port: CONTROL_PORT,
+            // The script drops its database on this signal.
+            gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
         },
     ],
 });

@@ -56,12 +56,13 @@ export interface SignInOptions {
 /** Signs in by e-mail code, as a new member unless `email` is given, and returns a client with their token. */
 export async function signInMember(
     serverUrl: string,
-    inbox: { getLatestCode(recipient: string): string },
+    inbox: { getLatestCode(recipient: string): string | Promise<string> },
     { email = generateEmail(), nickname = `Example ${randomBytes(4).toString('hex')}` }: SignInOptions = {},
 ) {
     const guest = createApiClient(serverUrl);
     await requireSuccess(guest.post('/auth/email/request', { email }));
-    const session = await requireSuccess(guest.post('/auth/email/verify', { email, code: inbox.getLatestCode(email) }));
+    const code = await inbox.getLatestCode(email);
+    const session = await requireSuccess(guest.post('/auth/email/verify', { email, code }));
     const client = createMemberClient(serverUrl, session.token);
     if (nickname !== null) {
         await requireSuccess(client.put('/me/nickname', { nickname }));

@@ -18,8 +18,8 @@ function decodeQuotedPrintable(encodedText: string): string {
     return Buffer.from(bytes, 'latin1').toString('utf8');
 }
 
-/** Starts a real SMTP server on a free loopback port, which collects what it receives. */
-export async function startSmtpInbox() {
+/** Starts a real SMTP server on loopback, by default on a free port, which collects what it receives. */
+export async function startSmtpInbox(port = 0) {
     const messages: ReceivedMessage[] = [];
     const server = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
@@ -38,7 +38,7 @@ export async function startSmtpInbox() {
             }, callback);
         },
     });
-    await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+    await new Promise<void>((resolve) => server.listen(port, '127.0.0.1', resolve));
 
     /** The API replies only after delivery, so the message is here once `POST /auth/email/request` has returned. */
     function getLatestMessage(recipient: string): ReceivedMessage {
