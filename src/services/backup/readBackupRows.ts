@@ -29,7 +29,7 @@ export class BackupFileError extends Error {
 
 const headerSchema = z.object({
     format: z.literal(BACKUP_FORMAT),
-    version: z.int().min(1),
+    version: z.coerce.number().int().min(1),
     charts: z.unknown().optional(),
 });
 

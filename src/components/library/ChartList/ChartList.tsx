@@ -20,7 +20,7 @@ export default function ChartList({ criteria }: ChartListProps) {
     const [menuProfile, setMenuProfile] = useState<ChartProfile | null>(null);
     const swipedRow = useRef<SwipeableMethods>(null);
 
-    const handleSwipeStart = useCallback((row: SwipeableMethods | null) => {
+    const handleActivateRow = useCallback((row: SwipeableMethods | null) => {
         if (swipedRow.current !== row) {
             swipedRow.current?.close();
             swipedRow.current = row;
@@ -49,7 +49,7 @@ export default function ChartList({ criteria }: ChartListProps) {
                         {...result}
                         onAction={runAction}
                         onOpenMenu={handleOpenMenu}
-                        onSwipeStart={handleSwipeStart}
+                        onActivate={handleActivateRow}
                     />
                 )}
             />

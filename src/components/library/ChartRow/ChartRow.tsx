@@ -20,11 +20,11 @@ const SWIPE_ACTIONS = [
 interface ChartRowProps extends ChartResult {
     onAction: (action: ChartAction, profile: ChartProfile) => void;
     onOpenMenu: (profile: ChartProfile) => void;
-    /** Lets the list close the row that was swiped before. */
-    onSwipeStart: (row: SwipeableMethods | null) => void;
+    /** Called with the row when it is swiped and with `null` when it is pressed, so that the list closes any other. */
+    onActivate: (row: SwipeableMethods | null) => void;
 }
 
-function ChartRow({ entry, noteExcerpt, onAction, onOpenMenu, onSwipeStart }: ChartRowProps) {
+function ChartRow({ entry, noteExcerpt, onAction, onOpenMenu, onActivate }: ChartRowProps) {
     const { t } = useTranslation(['library', 'common']);
     const swipeableRef = useRef<SwipeableMethods>(null);
     // The actions are mounted only when revealed, so that screen readers do not stop on covered buttons.
@@ -33,12 +33,17 @@ function ChartRow({ entry, noteExcerpt, onAction, onOpenMenu, onSwipeStart }: Ch
 
     function handleSwipeStart() {
         setIsRevealed(true);
-        onSwipeStart(swipeableRef.current);
+        onActivate(swipeableRef.current);
     }
 
-    function handleSwipeAction(action: ChartAction) {
-        swipeableRef.current?.close();
+    function handleAction(action: ChartAction) {
+        onActivate(null);
         onAction(action, profile);
+    }
+
+    function handleOpenMenu() {
+        onActivate(null);
+        onOpenMenu(profile);
     }
 
     const renderActions = () => (
@@ -47,7 +52,7 @@ function ChartRow({ entry, noteExcerpt, onAction, onOpenMenu, onSwipeStart }: Ch
                 SWIPE_ACTIONS.map(({ action, icon, color }) => (
                     <RowButton
                         key={action}
-                        onPress={() => handleSwipeAction(action)}
+                        onPress={() => handleAction(action)}
                         style={[styles.action, styles[action]]}
                     >
                         <Icon name={icon} color={color} />
@@ -69,18 +74,10 @@ function ChartRow({ entry, noteExcerpt, onAction, onOpenMenu, onSwipeStart }: Ch
             containerStyle={styles.container}
             childrenContainerStyle={styles.card}
         >
-            <RowButton
-                onPress={() => onAction('open', profile)}
-                onLongPress={() => onOpenMenu(profile)}
-                style={styles.summary}
-            >
+            <RowButton onPress={() => handleAction('open')} onLongPress={handleOpenMenu} style={styles.summary}>
                 <ChartSummary entry={entry} noteExcerpt={noteExcerpt} />
             </RowButton>
-            <RowButton
-                label={t('row.menu', { name: profile.name })}
-                onPress={() => onOpenMenu(profile)}
-                style={styles.menu}
-            >
+            <RowButton label={t('row.menu', { name: profile.name })} onPress={handleOpenMenu} style={styles.menu}>
                 <Icon name="ellipsis-vertical" size={Sizes.smallIcon} />
             </RowButton>
         </ReanimatedSwipeable>

@@ -9,13 +9,16 @@ import { styles } from './ChartSummary.styles';
 
 const TILE_SIZE = 36;
 
+/** The no-break space keeps a wrapped line from starting with the dot. */
+const SEPARATOR = '\u00A0· ';
+
 type ChartSummaryProps = ChartResult;
 
 /** The content of a row: name, birth, gender and day pillar. */
 export default function ChartSummary({ entry: { profile, dayPillar }, noteExcerpt }: ChartSummaryProps) {
     const { t } = useTranslation(['library', 'common']);
     const date = t(`row.${profile.calendarType}`, { date: profile.birthDate });
-    const birth = profile.birthTime === null ? `${date} · ${t('row.hourUnknown')}` : `${date} ${profile.birthTime}`;
+    const birth = profile.birthTime === null ? [date, t('row.hourUnknown')] : [`${date} ${profile.birthTime}`];
 
     return (
         <View style={styles.summary}>
@@ -30,7 +33,7 @@ export default function ChartSummary({ entry: { profile, dayPillar }, noteExcerp
                         </View>
                     )}
                 </View>
-                <AppText tone="secondary">{`${birth} · ${t(`common:gender.${profile.gender}`)}`}</AppText>
+                <AppText tone="secondary">{[...birth, t(`common:gender.${profile.gender}`)].join(SEPARATOR)}</AppText>
                 {noteExcerpt !== undefined && (
                     <View style={styles.line}>
                         <Icon name="document-text-outline" size={FontSizes.body} />
