@@ -32,7 +32,12 @@ function createPhoneProject(platform) {
         testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
         setupFilesAfterEnv: ['<rootDir>/test/app/support/mockNativeModules.ts'],
         transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
-        moduleNameMapper,
+        moduleNameMapper: {
+            ...moduleNameMapper,
+            // The entry that Metro resolves. In the CommonJS build, Babel does not recognise the worklets.
+            '^react-native-gesture-handler/ReanimatedSwipeable$':
+                'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        },
     };
 }
 

@@ -12,3 +12,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
         }
     },
 }));
+
+// The library's own mock of RectButton drops its children.
+jest.mock('react-native-gesture-handler', () => ({
+    ...jest.requireActual('react-native-gesture-handler'),
+    RectButton: jest.requireActual('react-native').Pressable,
+}));

@@ -1,0 +1,90 @@
+import { computePillars } from '@/engine';
+import { createChartSearch } from '@/services/library/chartSearch';
+import { queryCharts } from '@/services/library/queryCharts';
+import { planAppend } from '@/services/storage/bucketList';
+import { createId, createNote, createProfile, generateProfiles } from '../../support/sampleCharts';
+
+function toBuckets(records) {
+    return planAppend([], records, 7).reverse();
+}
+
+function listSortedProfiles(profiles, query) {
+    return queryCharts(toBuckets(profiles), { isMatch: () => true, limit: 50, ...query }).map((entry) => entry.profile);
+}
+
+describe('search', () => {
+    const profiles = [
+        createProfile({ id: createId(1), name: '김예시' }),
+        createProfile({ id: createId(2), name: 'Example B', birthDate: '1988-07-01', birthTime: '10:30' }),
+        createProfile({ id: createId(3), name: 'Example C', calendarType: 'lunar', birthDate: '1999-11-25' }),
+    ];
+    const notes = [createNote({ chartId: createId(3), text: 'Met in class. Asked about a Move\nabroad' })];
+
+    test.each([
+        ['예시', ['김예시']],
+        ['ㄱㅇㅅ', ['김예시']],
+        ['김옛', ['김예시']],
+        ['김예시'.normalize('NFD'), ['김예시']],
+        [' EXAMPLE ', ['Example C', 'Example B']],
+        ['example b', ['Example B']],
+        ['1990', ['김예시']],
+        ['900515', ['김예시']],
+        ['1990. 5. 15.', ['김예시']],
+        ['1988년 7월', ['Example B']],
+        ['1999년 1월', []],
+        ['1999-11-25', ['Example C']],
+        ['2000-01-01', ['Example C']],
+        ['庚辰', ['김예시']],
+        ['정사', ['Example B']],
+        ['Jeong-Sa', ['Example B']],
+        ['戊', ['Example C']],
+        ['정', []],
+        ['a move', ['Example C']],
+        ['.*', []],
+    ])('%j finds %j', (query, expectedNames) => {
+        const { isMatch } = createChartSearch(query, toBuckets(notes));
+
+        expect(listSortedProfiles(profiles, { isMatch, sort: 'recent' }).map(({ name }) => name)).toEqual(
+            expectedNames,
+        );
+    });
+
+    test('a match in a note is shown as a one-line excerpt', () => {
+        const { isMatch, getNoteExcerpt } = createChartSearch('move', toBuckets(notes));
+        const [entry] = queryCharts(toBuckets(profiles), { isMatch, sort: 'recent', limit: 1 });
+
+        expect(getNoteExcerpt(entry)).toBe('…about a Move abroad');
+    });
+});
+
+describe('sort', () => {
+    const comparators = {
+        recent: () => 0,
+        name: (first, second) => first.name.localeCompare(second.name, 'ko'),
+        birth: (first, second) => computePillars(first).birthInstant - computePillars(second).birthInstant,
+    };
+
+    describe.each(Object.keys(comparators))('by %s', (sort) => {
+        test.each([1, 20, 1000])('the first %i results equal those of a full sort', (limit) => {
+            const profiles = generateProfiles(300);
+            const isMale = ({ gender }) => gender === 'male';
+            const expected = profiles.filter(isMale).reverse().sort(comparators[sort]).slice(0, limit);
+
+            expect(listSortedProfiles(profiles, { isMatch: (entry) => isMale(entry.profile), sort, limit })).toEqual(
+                expected,
+            );
+        });
+    });
+
+    test('numbers in names sort by value', () => {
+        const profiles = ['Case 10', 'case 2', 'Case 1'].map((name, index) =>
+            createProfile({ id: createId(index), name }),
+        );
+
+        expect(listSortedProfiles(profiles, { sort: 'name' }).map(({ name }) => name)).toEqual([
+            'Case 1',
+            'case 2',
+            'Case 10',
+        ]);
+    });
+});
