@@ -10,6 +10,7 @@ import ListRow from '@/components/ui/ListRow/ListRow';
 import { formatPillar } from '@/content/characters';
 import { getSexagenaryIndex, type PillarAnalysis } from '@/engine';
 import { useSetting } from '@/hooks/useSettings';
+import ChartScene from '../ChartScene/ChartScene';
 import MajorLuckOrder from '../MajorLuckOrder/MajorLuckOrder';
 
 interface DatelessAnalysisProps {
@@ -38,6 +39,7 @@ export default memo(function DatelessAnalysis({ analysis }: DatelessAnalysisProp
             </Card>
             <ElementSection pillars={pillars} />
             <ClimateSection pillars={pillars} />
+            <ChartScene pillars={pillars} />
             <StudyNotice />
         </>
     );
