@@ -66,6 +66,8 @@ export function setRole(store: Store, email: string, role: Member['role']): Prom
 
 export function deleteAccount(context: Context, actor: Account): Promise<void> {
     return runAsMember(context, actor, async (transaction, member) => {
+        // One deletion at a time: two would deadlock on the report and block rows that their members share.
+        await transaction.acquireLocks('accountDeletion', ['global']);
         const postIds = (await transaction.posts.listByAuthor(member.id)).map((post) => post.id);
         const comments = await transaction.comments.listByAuthor(member.id);
         await transaction.acquireLocks('post', [...postIds, ...comments.map((comment) => comment.postId)]);

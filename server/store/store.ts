@@ -12,7 +12,7 @@ type ReadMethodName = `find${string}` | `list${string}`;
 export type ReadonlyTables = { [Name in keyof Tables]: Pick<Tables[Name], keyof Tables[Name] & ReadMethodName> };
 
 /** To rule out deadlocks, a transaction locks each scope at most once, and in this order. */
-type LockScope = 'network' | 'account' | 'nickname' | 'credential' | 'contentId' | 'post';
+type LockScope = 'network' | 'account' | 'accountDeletion' | 'nickname' | 'credential' | 'contentId' | 'post';
 
 export interface Transaction extends Tables {
     /** Waits for exclusive locks on `keys`, and holds them until the transaction ends. */
@@ -22,8 +22,8 @@ export interface Transaction extends Tables {
 }
 
 export interface Store extends ReadonlyTables {
-    /** Commits when `work` resolves and rolls back when it rejects. */
-    runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+    /** Commits when `callback` resolves and rolls back when it rejects. */
+    runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
     /** Deletes the sessions, codes, challenges and rate events that expired by `now`. */
     deleteExpired(now: string): Promise<void>;
     checkConnection(): Promise<void>;

@@ -15,7 +15,6 @@ import {
     countOutcomes,
     createComment,
     createPost,
-    getOutcome,
     listComments,
     makeWrongCode,
     POST_FIELDS,
@@ -36,6 +35,12 @@ const signIn = (options?: SignInOptions) => signInMember(servers[0].url, service
 
 function signInMembers(count: number, options?: SignInOptions) {
     return runConcurrently(count, async (index) => connectMember(await signIn(options), index));
+}
+
+async function signInModerator() {
+    const moderator = await signIn();
+    await services.database.query("update members set role = 'moderator' where id = $1", [moderator.id]);
+    return moderator;
 }
 
 async function requestCode() {
@@ -168,11 +173,53 @@ describe('simultaneous requests to two server processes', () => {
         expect(await readPost(connectGuest(0), post)).toMatchObject({ commentCount: 0 });
     });
 
-    test("members who commented on each other's posts delete their accounts without a deadlock", async () => {
-        const members = await signInMembers(6);
-        const posts = await Promise.all(members.map((member) => createPost(member)));
-        await Promise.all(members.flatMap((member) => posts.map((post) => createComment(member, post))));
-        const outcomes = await Promise.all(members.map((member) => getOutcome(member.delete('/me'))));
-        expect(outcomes).toEqual(Array(6).fill('204'));
+    test('posts sent during account deletion are refused or erased', async () => {
+        const member = await signIn();
+        const fields = { ...POST_FIELDS, body: randomUUID() };
+        const responses = await runConcurrently(6, (index) => {
+            const client = connectMember(member, index);
+            return index === 2 ? client.delete('/me') : client.post('/posts', fields);
+        });
+        expect(responses.filter(({ status }) => ![201, 204, 401].includes(status))).toEqual([]);
+        expect(await services.database.query('select from posts where body = $1', [fields.body])).toEqual([]);
+    });
+
+    test.each([
+        ['commented on', (member, post) => createComment(member, post)],
+        ['reported', (member, post) => requireSuccess(sendReport(member, post))],
+        ['blocked', (member, post) => requireSuccess(member.put(`/me/blocks/${post.authorId}`))],
+    ])('members who %s each other delete their accounts without a deadlock', async (_description, respondToPost) => {
+        const memberPairs = await runConcurrently(4, async () => {
+            const [firstMember, secondMember] = await signInMembers(2);
+            await respondToPost(firstMember, await createPost(secondMember));
+            await respondToPost(secondMember, await createPost(firstMember));
+            return [firstMember, secondMember];
+        });
+        const responses = await Promise.all(memberPairs.flat().map((member) => member.delete('/me')));
+        expect(countOutcomes(responses)).toEqual({ '204': 8 });
+    });
+
+    test('edits sent while a moderator hides the post leave it hidden', async () => {
+        const [author, moderator] = [await signIn(), await signInModerator()];
+        const post = await createPost(author);
+        const responses = await runConcurrently(10, (index) =>
+            index === 3
+                ? moderator.post(`/moderation/post/${post.id}/hide`)
+                : connectMember(author, index).patch(`/posts/${post.id}`, { body: `Edit ${index}` }),
+        );
+        expect(responses.filter(({ status }) => ![200, 204, 403].includes(status))).toEqual([]);
+        expect(await readPost(moderator, post)).toMatchObject({ status: 'hidden' });
+    });
+
+    test('of the comments sent during a ban, each is either stored or refused as banned', async () => {
+        const [member, moderator] = [await signIn(), await signInModerator()];
+        const post = await createPost(moderator);
+        const responses = await runConcurrently(11, (index) =>
+            index === 3
+                ? moderator.post(`/members/${member.id}/ban`)
+                : connectMember(member, index).post(`/posts/${post.id}/comments`, { body: 'Text' }),
+        );
+        const refusedCount = countOutcomes(responses)['403 banned'] ?? 0;
+        expect(await listComments(moderator, post)).toHaveLength(10 - refusedCount);
     });
 });
