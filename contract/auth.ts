@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { languageSchema } from './common';
 import { SIGN_IN_CODE } from './limits';
 import { memberSchema } from './members';
+import { normalizableStringSchema } from './text';
 
 const MAX_EMAIL_LENGTH = 254;
 
-export const emailSchema = z
-    .string()
+export const emailSchema = normalizableStringSchema
     .normalize('NFKC')
     .trim()
     .toLowerCase()
@@ -14,8 +14,7 @@ export const emailSchema = z
     .check(z.email('must be an e-mail address'));
 
 /** Accepts the code as pasted: with spaces, hyphens or full-width digits. */
-export const signInCodeSchema = z
-    .string()
+export const signInCodeSchema = normalizableStringSchema
     .normalize('NFKC')
     .overwrite((code) => code.replace(/[\s-]/g, ''))
     .regex(new RegExp(`^\\d{${SIGN_IN_CODE.digitCount}}$`), `must have ${SIGN_IN_CODE.digitCount} digits`);

@@ -3,8 +3,9 @@ import { idSchema, timestampSchema } from './common';
 import { TEXT_LENGTHS } from './limits';
 import { createTextSchema, normalizeSingleLineText } from './text';
 
-// Format and private-use characters, the hangul fillers, variation selectors and the blank braille pattern.
-const INVISIBLE_CHARACTER = /[\p{Cf}\p{Co}\p{Default_Ignorable_Code_Point}\u2800]/u;
+// Format and private-use characters, noncharacters, the hangul fillers, variation selectors and four blank symbols.
+const INVISIBLE_CHARACTER =
+    /[\p{Cf}\p{Co}\p{Noncharacter_Code_Point}\p{Default_Ignorable_Code_Point}\u{16FE4}\u2800\uFFFC\u{1D159}]/u;
 
 export const nicknameSchema = createTextSchema(TEXT_LENGTHS.nickname, normalizeSingleLineText).superRefine(
     (nickname, context) => {

@@ -6,6 +6,17 @@ import { MAX_TAG_COUNT, TEXT_LENGTHS } from './limits';
 import { createPageSchema, pageQuerySchema } from './paging';
 import { createTextSchema, normalizeMultilineText, normalizeSingleLineText } from './text';
 
+// Above MAX_TAG_COUNT, because duplicates are removed before that limit applies.
+const MAX_RAW_TAG_COUNT = 100;
+
+/** zod parses every element of an array before it checks the length. `tags` is not validated yet. */
+function refuseOversizedTagList(tags: string[], context: z.RefinementCtx): string[] {
+    if (Array.isArray(tags) && tags.length > MAX_RAW_TAG_COUNT) {
+        context.addIssue({ code: 'too_big', origin: 'array', maximum: MAX_TAG_COUNT, inclusive: true });
+    }
+    return tags;
+}
+
 function normalizeTag(tag: string): string {
     return normalizeSingleLineText(tag.normalize('NFKC').toLowerCase()).replace(/^[# ]+/, '');
 }
@@ -13,10 +24,13 @@ function normalizeTag(tag: string): string {
 export const postTitleSchema = createTextSchema(TEXT_LENGTHS.postTitle, normalizeSingleLineText);
 export const postBodySchema = createTextSchema(TEXT_LENGTHS.postBody, normalizeMultilineText);
 export const tagSchema = createTextSchema(TEXT_LENGTHS.tag, normalizeTag);
-export const tagListSchema = z
-    .array(tagSchema)
-    .overwrite((tags) => Array.from(new Set(tags)))
-    .max(MAX_TAG_COUNT);
+export const tagListSchema = z.preprocess(
+    refuseOversizedTagList,
+    z
+        .array(tagSchema)
+        .overwrite((tags) => Array.from(new Set(tags)))
+        .max(MAX_TAG_COUNT),
+);
 
 /** `GET /posts/:id`. `DELETE /posts/:id` returns the deleted post, whose title is empty. */
 export const postSchema = contentSchema.extend({

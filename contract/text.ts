@@ -5,6 +5,21 @@ import type { LengthRange } from './limits';
 const UNSTORABLE_CHARACTER = /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uDFFF]/u;
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
 
+// The limit of Unicode's stream-safe text format (UAX #15). NFKC turns U+FF9E and U+FF9F into combining marks.
+const LONG_COMBINING_SEQUENCE = /[\p{M}\uFF9E\uFF9F]{31}/u;
+
+/** The base of every schema that normalizes, because sorting a sequence of combining marks takes quadratic time. */
+export const normalizableStringSchema = z.string().superRefine((text, context) => {
+    if (LONG_COMBINING_SEQUENCE.test(text)) {
+        context.addIssue({
+            code: 'invalid_format',
+            format: 'text',
+            message: 'must have at most 30 consecutive combining marks',
+            continue: false,
+        });
+    }
+});
+
 /** Counts the code points of `text` in NFC, which equals PostgreSQL's `char_length` of the stored value. */
 export function countCharacters(text: string): number {
     return Array.from(text.normalize('NFC')).length;
@@ -27,8 +42,7 @@ export function normalizeSingleLineText(text: string): string {
  */
 export function createTextSchema(length: LengthRange, normalize: (text: string) => string) {
     const message = `must have ${length.min} to ${length.max} characters`;
-    return z
-        .string()
+    return normalizableStringSchema
         .overwrite(normalize)
         .superRefine((text, context) => {
             const characterCount = countCharacters(text);

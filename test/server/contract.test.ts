@@ -1,6 +1,7 @@
+import { emailSchema, signInCodeSchema } from '@contract/auth';
 import { chartSnapshotSchema } from '@contract/chartSnapshot';
 import { nicknameSchema } from '@contract/members';
-import { postBodySchema, postTitleSchema, tagListSchema } from '@contract/posts';
+import { postBodySchema, postTitleSchema, tagListSchema, tagSchema } from '@contract/posts';
 import { countCharacters } from '@contract/text';
 import { SNAPSHOT } from './support/requests';
 
@@ -35,6 +36,23 @@ describe('text', () => {
     });
 });
 
+describe('combining marks', () => {
+    afterEach(() => jest.restoreAllMocks());
+
+    test('30 in a row are accepted', () => {
+        expect(postBodySchema.safeParse(`a${'\u0316'.repeat(30)}`).success).toBe(true);
+    });
+
+    test.each(Object.entries({ emailSchema, signInCodeSchema, nicknameSchema, postBodySchema, tagSchema }))(
+        '%s refuses 31 in a row before normalizing',
+        (_name, schema) => {
+            const normalizeSpy = jest.spyOn(String.prototype, 'normalize');
+            expect(schema.safeParse(`a${'\u0316'.repeat(31)}`).success).toBe(false);
+            expect(normalizeSpy).not.toHaveBeenCalled();
+        },
+    );
+});
+
 describe('tags', () => {
     test('they lose a leading #, case and repeats', () => {
         expect(tagListSchema.parse(['#조후', ' 조후 ', '＃Ten Gods'])).toEqual(['조후', 'ten gods']);
@@ -43,6 +61,10 @@ describe('tags', () => {
     test('a sixth tag is refused', () => {
         expect(tagListSchema.safeParse([...'abcdef']).success).toBe(false);
     });
+
+    test('an oversized list is refused before its elements are parsed', () => {
+        expect(tagListSchema.safeParse(Array(1000).fill('')).error?.issues).toMatchObject([{ code: 'too_big' }]);
+    });
 });
 
 describe('nicknames', () => {
@@ -50,12 +72,24 @@ describe('nicknames', () => {
         expect(nicknameSchema.parse(nickname)).toBe(nickname);
     });
 
-    test.each(['0000', '00AD', '115F', '200B', '200D', '202E', '2800', '3164', 'FE0F', 'E0041'])(
-        'U+%s is refused',
-        (codePoint) => {
-            expect(nicknameSchema.safeParse(`ab${String.fromCodePoint(parseInt(codePoint, 16))}c`).success).toBe(false);
-        },
-    );
+    test.each([
+        '0000',
+        '00AD',
+        '115F',
+        '200B',
+        '200D',
+        '202E',
+        '2800',
+        '3164',
+        'FE0F',
+        'FFFC',
+        'FFFF',
+        '16FE4',
+        '1D159',
+        'E0041',
+    ])('U+%s is refused', (codePoint) => {
+        expect(nicknameSchema.safeParse(`ab${String.fromCodePoint(parseInt(codePoint, 16))}c`).success).toBe(false);
+    });
 });
 
 describe('chart snapshots', () => {
