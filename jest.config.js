@@ -49,6 +49,6 @@ module.exports = {
         createNodeProject('services'),
         createPhoneProject('ios'),
         createPhoneProject('android'),
-        '<rootDir>/test/server/jest.config.js',
+        createNodeProject('server'),
     ],
 };

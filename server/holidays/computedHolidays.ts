@@ -1,14 +1,10 @@
 import type { HolidaysTypes } from 'date-holidays';
 import type { Language } from '@contract/common';
 import type { HolidayCountry } from '@contract/holidays';
+import { correctKoreanRules } from './koreanRules';
+import { correctLunarRules } from './lunarCorrections';
 
 const DAY_MS = 86_400_000;
-
-// Labor Day is in Korea's official calendars from 2026, with a substitute day; date-holidays 3 lacks it.
-const KOREAN_LABOR_DAY_RULES = {
-    '05-01 since 2026': '노동절',
-    'substitutes 05-01 if Saturday,Sunday then next Monday since 2026': '대체공휴일(노동절)',
-};
 
 export interface NamedDate {
     date: string;
@@ -35,9 +31,8 @@ export async function computeHolidays(country: HolidayCountry, year: number, lan
     const { default: Holidays } = await import('date-holidays');
     const calendar = new Holidays(country, { types: ['public'] });
     if (country === 'KR') {
-        for (const [rule, name] of Object.entries(KOREAN_LABOR_DAY_RULES)) {
-            calendar.setHoliday(rule, { name, type: 'public' });
-        }
+        correctKoreanRules(calendar);
     }
+    correctLunarRules(calendar, year);
     return calendar.getHolidays(year, language).filter(startsAtMidnight).flatMap(splitIntoDays);
 }
