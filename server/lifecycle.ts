@@ -14,6 +14,8 @@ export async function startServer(context: Context, address: { host: string; por
     }
 
     await app.listen(address);
+    // Also at start, or an instance that restarts within the interval would never delete any.
+    deleteExpiredRows();
     const cleanupTimer = setInterval(deleteExpiredRows, CLEANUP_INTERVAL_MS);
 
     async function stopServer() {

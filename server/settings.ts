@@ -1,5 +1,12 @@
 import { z } from 'zod';
 
+const PASSWORD_HINT = 'with any # / ? or % in the password percent-encoded';
+
+function isDatabaseUrl(url: string): boolean {
+    // Unlike the URL standard, PostgreSQL allows an empty host after the user name.
+    return /^postgres(ql)?:\/\/[^#]*$/.test(url) && URL.canParse(url.replace('@/', '@localhost/'));
+}
+
 function createListSchema(itemSchema: z.ZodType<string, string>) {
     return z
         .string()
@@ -10,7 +17,7 @@ function createListSchema(itemSchema: z.ZodType<string, string>) {
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 export const portSchema = z.coerce.number('must be a port number').int().min(0).max(65535);
-export const databaseUrlSchema = z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL');
+export const databaseUrlSchema = z.string().refine(isDatabaseUrl, `must be a postgres:// URL, ${PASSWORD_HINT}`);
 
 const appEnvironmentSchema = z.object({
     AUTH_SECRET: z.string().min(32, 'must have at least 32 characters'),
@@ -34,7 +41,7 @@ const appEnvironmentSchema = z.object({
 const serverEnvironmentSchema = appEnvironmentSchema
     .extend({
         DATABASE_URL: databaseUrlSchema,
-        SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+        SMTP_URL: z.url({ protocol: /^smtps?$/, error: `must be an smtp:// or smtps:// URL, ${PASSWORD_HINT}` }),
         MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
         PORT: portSchema,
         HOST: z.string().default('0.0.0.0'),

@@ -29,6 +29,24 @@ test.each([
     expect(readSettings).not.toThrow('mistyped');
 });
 
+test.each([
+    ['DATABASE_URL', 'postgres://gidung:12#word@localhost/gidung'],
+    ['DATABASE_URL', 'postgres://gidung:pass/word@localhost/gidung'],
+    ['SMTP_URL', 'smtps://gidung:pass/word@localhost'],
+])('%s=%s is refused, with the advice to encode the password', (name, url) => {
+    expect(() => readServerSettings({ ...VALID_ENVIRONMENT, [name]: url })).toThrow(
+        new RegExp(`Invalid setting ${name}: .*percent-encoded`),
+    );
+});
+
+test.each([
+    'postgresql://gidung:pass%23word@localhost:5432/gidung?sslmode=verify-full',
+    'postgres://gidung@/gidung?host=/var/run/postgresql',
+    'postgres:///gidung',
+])('DATABASE_URL=%s is accepted', (url) => {
+    expect(readServerSettings({ ...VALID_ENVIRONMENT, DATABASE_URL: url }).databaseUrl).toBe(url);
+});
+
 test('Android fingerprints need a package name', () => {
     const environment = { ...VALID_ENVIRONMENT, ANDROID_CERT_FINGERPRINTS: Array(32).fill('AB').join(':') };
     expect(() => readServerSettings(environment)).toThrow('Missing setting ANDROID_PACKAGE_NAME');

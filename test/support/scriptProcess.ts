@@ -9,10 +9,10 @@ async function isHealthy(serverUrl: string): Promise<boolean> {
     return response?.ok ?? false;
 }
 
-/** Runs a TypeScript file of the project. Of this process's environment it inherits only libpq's PG* variables. */
-export function spawnScript(scriptPath: string, environment: Record<string, string>, scriptArguments: string[] = []) {
+/** Runs `command` in the project. Of this process's environment it inherits only libpq's PG* variables. */
+export function spawnCommand(command: string, commandArguments: string[], environment: Record<string, string>) {
     const postgresVariables = Object.entries(process.env).filter(([name]) => name.startsWith('PG'));
-    const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, ...scriptArguments], {
+    const child = spawn(command, commandArguments, {
         cwd: PROJECT_DIRECTORY,
         env: { ...Object.fromEntries(postgresVariables), NODE_ENV: 'production', ...environment },
     });
@@ -39,9 +39,14 @@ export function spawnScript(scriptPath: string, environment: Record<string, stri
         async waitUntilHealthy(serverUrl: string) {
             await waitUntil(() => hasExited || isHealthy(serverUrl)).catch(() => stop('SIGKILL'));
             if (hasExited) {
-                throw new Error(`${scriptPath} never answered at ${serverUrl}. Its output:\n${output}`);
+                throw new Error(`${child.spawnargs.join(' ')} never answered at ${serverUrl}. Its output:\n${output}`);
             }
         },
         stop,
     };
+}
+
+/** Runs a TypeScript file of the project. */
+export function spawnScript(scriptPath: string, environment: Record<string, string>, scriptArguments: string[] = []) {
+    return spawnCommand(process.execPath, ['--import', 'tsx', scriptPath, ...scriptArguments], environment);
 }

@@ -1,6 +1,8 @@
+import { migrateDatabase } from '../../../server/postgres/migrate';
 import { createApiClient, signInMember, type ApiClient, type MemberClient } from '../../support/apiClient';
 import { findFreePort } from '../../support/freePort';
-import { spawnScript } from '../../support/scriptProcess';
+import { spawnCommand, spawnScript } from '../../support/scriptProcess';
+import { createServerEnvironment } from '../../support/serverProcess';
 import { waitUntil } from '../../support/waitUntil';
 import { setUpRealServices } from '../support/realServices';
 
@@ -15,6 +17,32 @@ test('the server stops with the name of each missing setting', async () => {
             .match(/(?<=Missing setting )\w+/g)!
             .sort(),
     ).toEqual(['AUTH_SECRET', 'DATABASE_URL', 'MAIL_FROM', 'PORT', 'PUBLIC_URL', 'SMTP_URL']);
+});
+
+test('the server deletes expired rows when it starts', async () => {
+    const { database } = services;
+    const listKeys = () => database.query("select key from rate_events where key in ('expired', 'unexpired')");
+    await migrateDatabase(database.url);
+    await database.query(`
+        insert into rate_events (id, key, expires_at)
+        values (gen_random_uuid(), 'expired', '2000-01-01'), (gen_random_uuid(), 'unexpired', '2200-01-01')
+    `);
+    await services.startServer();
+    await waitUntil(async () => (await listKeys()).length < 2);
+    expect(await listKeys()).toEqual([{ key: 'unexpired' }]);
+});
+
+test('SIGTERM to `npm run server` drains the server', async () => {
+    const environment = await createServerEnvironment({
+        DATABASE_URL: services.database.url,
+        SMTP_URL: services.inbox.url,
+        PATH: process.env.PATH!,
+        LOG_LEVEL: 'info',
+    });
+    const npmProcess = spawnCommand('npm', ['run', '--no-update-notifier', 'server'], environment);
+    await npmProcess.waitUntilHealthy(environment.PUBLIC_URL);
+    expect(await npmProcess.stop('SIGTERM')).toBe(0);
+    expect(npmProcess.getOutput()).toContain('Draining');
 });
 
 describe('the moderator command', () => {
