@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, {
     LogController,
     type FastifyInstance,
@@ -7,6 +6,7 @@ import Fastify, {
     type onResponseHookHandler,
 } from 'fastify';
 import { ApiError } from './ApiError';
+import { registerBodyParser } from './bodyParser';
 import { handleError } from './errorHandler';
 import { registerRoutes } from './routes';
 import type { Context } from './rules/context';
@@ -16,17 +16,16 @@ const BODY_LIMIT_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 const CORS_MAX_AGE_SECONDS = 7200;
 
-// HTTP clients send a default Content-Type with an empty POST or DELETE, which Fastify would refuse to parse.
-const dropContentTypeOfEmptyBody: onRequestHookHandler = ({ raw: { headers } }, _reply, done) => {
-    if (headers['content-type'] && !headers['transfer-encoding'] && !Number(headers['content-length'])) {
-        delete headers['content-type'];
-    }
-    done();
+// The headers that apply to a JSON API. Without no-store, a phone's HTTP cache would write tokens to disk.
+const SECURITY_HEADERS = {
+    'cache-control': 'no-store',
+    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+    'strict-transport-security': 'max-age=31536000',
+    'x-content-type-options': 'nosniff',
 };
 
-// A phone's HTTP cache would otherwise write tokens and moderators' pages to disk.
-const forbidCaching: onRequestHookHandler = (_request, reply, done) => {
-    reply.header('Cache-Control', 'no-store');
+const setSecurityHeaders: onRequestHookHandler = (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
     done();
 };
 
@@ -55,12 +54,9 @@ export function buildApp(context: Context): FastifyInstance {
     });
     app.setErrorHandler(handleError);
     app.setNotFoundHandler((request, reply) => handleError(new ApiError('notFound'), request, reply));
-    app.addHook('onRequest', dropContentTypeOfEmptyBody);
-    app.addHook('onRequest', forbidCaching);
+    app.addHook('onRequest', setSecurityHeaders);
     app.addHook('onResponse', logResponse);
-
-    // The server sends only JSON, to which a content security policy does not apply.
-    app.register(helmet, { contentSecurityPolicy: false });
+    registerBodyParser(app);
     app.register(cors, {
         origin: webOrigins,
         methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

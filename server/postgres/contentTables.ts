@@ -5,6 +5,8 @@ import type { PageRange, Sequenced } from '../store/paging';
 import { matchAnyId } from './expressions';
 import type { Database } from './schema';
 
+const ISO_8601_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
+
 const AUTHOR_NICKNAME = sql<string | null>`(select nickname from members where members.id = author_id)`.as(
     'authorNickname',
 );
@@ -13,7 +15,7 @@ function excludeBlockedAuthors(blockerId: string) {
     return sql<boolean>`not exists (select from blocks where blocker_id = ${blockerId} and blocked_id = author_id)`;
 }
 
-// Plain SQL with its own aliases, because the query builder and the camel-case plugin slow the feed measurably.
+// Plain SQL, because the query builder, the camel-case plugin and parsing timestamps slow the feed measurably.
 async function selectPostPage(database: Database, { status, tag, blockerId }: PostFilter, range: PageRange) {
     const upperBound = range.lastSequence ?? Number.MAX_SAFE_INTEGER;
     // The planner does not carry an inequality across a join, so the tag index is given the bound too.
@@ -24,7 +26,8 @@ async function selectPostPage(database: Database, { status, tag, blockerId }: Po
     const { rows } = await sql<Sequenced<Post>>`
         select id, sequence, title, body, tags, status, author_id as "authorId", ${AUTHOR_NICKNAME},
             chart_snapshot as "chartSnapshot", comment_count as "commentCount",
-            created_at as "createdAt", edited_at as "editedAt"
+            to_char(created_at at time zone 'UTC', ${ISO_8601_FORMAT}) as "createdAt",
+            to_char(edited_at at time zone 'UTC', ${ISO_8601_FORMAT}) as "editedAt"
         from posts ${tagJoin}
         where status = ${status} and sequence < ${upperBound} ${blockCondition}
         order by sequence desc

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
 import fc from 'fast-check';
 import type { MemberClient } from '../../support/apiClient';
 import { setUpApiServer, STORE_TYPES } from '../support/apiServer';
@@ -55,12 +57,38 @@ describe.each(STORE_TYPES)('HTTP handling on the %s store', (storeType) => {
         ['a NUL character', '{"title":"Title","body":"a\\u0000b"}', 'application/json', '400 invalidRequest'],
         ['an unpaired surrogate', '{"title":"Title","body":"a\\ud800b"}', 'application/json', '400 invalidRequest'],
         ['deep nesting', '['.repeat(50_000) + ']'.repeat(50_000), 'application/json', '400 invalidRequest'],
+        [
+            'Latin-1 text',
+            Buffer.from('{"title":"Café","body":"a"}', 'latin1'),
+            'application/json',
+            '400 invalidRequest',
+        ],
+        ['JSON sent as plain text', JSON.stringify(POST_FIELDS), 'text/plain', '400 invalidRequest'],
         ['a form', 'title=Title&body=Body', 'application/x-www-form-urlencoded', '400 invalidRequest'],
         ['an oversized body', JSON.stringify({ body: 'a'.repeat(140_000) }), 'application/json', '413 requestTooLarge'],
     ])('%s is refused', async (_description, body, contentType, expectedOutcome) => {
         const headers = { Authorization: `Bearer ${member.token}`, 'Content-Type': contentType };
         const response = await fetch(`${server.url}/posts`, { method: 'POST', headers, body });
         expect(formatOutcome({ status: response.status, body: await response.json() })).toBe(expectedOutcome);
+    });
+
+    test.each([
+        { 'Content-Type': 'application/json' },
+        { 'Content-Type': 'application/json', 'Transfer-Encoding': 'chunked' },
+        { 'Content-Type': 'application/x-www-form-urlencoded', 'Content-Length': '0' },
+    ])('a request with no body is accepted with %j', async (bodyHeaders) => {
+        const headers = { ...bodyHeaders, Authorization: `Bearer ${member.token}` };
+        const [response] = await once(
+            http.request(`${server.url}/me`, { method: 'DELETE', headers }).end(),
+            'response',
+        );
+        expect(response.resume().statusCode).toBe(204);
+    });
+
+    test('JSON with a charset parameter and a byte order mark is accepted', async () => {
+        const headers = { Authorization: `Bearer ${member.token}`, 'Content-Type': 'Application/JSON; charset=UTF-8' };
+        const body = `\uFEFF${JSON.stringify(POST_FIELDS)}`;
+        expect((await fetch(`${server.url}/posts`, { method: 'POST', headers, body })).status).toBe(201);
     });
 
     test('malformed ids, cursors and tags are refused', async () => {
@@ -85,8 +113,13 @@ describe.each(STORE_TYPES)('HTTP handling on the %s store', (storeType) => {
         expect(body).toEqual({ code: 'invalidRequest', message: 'body/title: must have 2 to 80 characters' });
     });
 
-    test('responses are not to be cached', async () => {
-        expect((await member.get('/me')).headers.get('Cache-Control')).toBe('no-store');
+    test.each(['/me', '/unknown'])('the response to %s has the security headers', async (path) => {
+        expect(Object.fromEntries((await member.get(path)).headers)).toMatchObject({
+            'cache-control': 'no-store',
+            'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+            'strict-transport-security': 'max-age=31536000',
+            'x-content-type-options': 'nosniff',
+        });
     });
 
     test('an unknown route has the same error shape', async () => {
@@ -94,7 +127,7 @@ describe.each(STORE_TYPES)('HTTP handling on the %s store', (storeType) => {
     });
 
     test('any text is either refused or read back as the reply gave it', async () => {
-        const awkwardCharacters = fc.constantFrom(
+        const edgeCaseCharacters = fc.constantFrom(
             '\0',
             '\uD800',
             '\r',
@@ -109,7 +142,7 @@ describe.each(STORE_TYPES)('HTTP handling on the %s store', (storeType) => {
         );
         const characters = fc.oneof(
             { weight: 4, arbitrary: fc.string({ unit: 'binary', maxLength: 1 }) },
-            awkwardCharacters,
+            edgeCaseCharacters,
         );
         const property = fc.asyncProperty(
             fc.string({ unit: characters, minLength: 2, maxLength: 12 }),

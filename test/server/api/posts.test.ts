@@ -124,6 +124,12 @@ describe.each(STORE_TYPES)('posts on the %s store', (storeType) => {
             });
         });
 
+        test('the feed shows an edited post as the reply gave it', async () => {
+            server.advanceMinutes(800.0125);
+            const { body } = await author.patch(path, { body: 'Edited' });
+            expect(await listAllItems(author, '/posts')).toEqual([{ ...body, editedAt: '2027-01-01T13:20:00.750Z' }]);
+        });
+
         test('a null snapshot detaches the chart', async () => {
             await author.patch(path, { chartSnapshot: null });
             expect(await readPost(author, post)).toMatchObject({ chartSnapshot: null });
