@@ -7,14 +7,14 @@ import { createExpiringTables } from './expiringTables';
 import { createModerationTables } from './moderationTables';
 import type { Database } from './schema';
 
-// Keys share 1,024 locks a scope, so that deleting a prolific account cannot exhaust PostgreSQL's lock table.
+// Keys share 1,024 locks a scope, so that deleting an account with many posts cannot exhaust the lock table.
 const LOCK_STRIPE_MASK = 1023;
 
 const TIMEOUTS_MS = {
     statement_timeout: 8000,
     // Enforced by the client, for a network that drops packets silently.
     query_timeout: 9000,
-    // Releases the locks of an instance that froze inside a transaction.
+    // Releases the locks of an instance that hangs inside a transaction.
     idle_in_transaction_session_timeout: 10_000,
 };
 
@@ -51,12 +51,12 @@ export function createPostgresStore(databaseUrl: string): Store {
     const database = connectDatabase(databaseUrl, TIMEOUTS_MS);
     return {
         ...createTables(database),
-        runTransaction: (work) =>
+        runTransaction: (callback) =>
             database
                 .transaction()
                 // A read that follows a lock must see what the lock's previous holder committed.
                 .setIsolationLevel('read committed')
-                .execute((transaction) => work(createTransaction(transaction))),
+                .execute((transaction) => callback(createTransaction(transaction))),
         async deleteExpired(now) {
             for (const table of ['sessions', 'signInCodes', 'challenges', 'rateEvents'] as const) {
                 await database.deleteFrom(table).where('expiresAt', '<=', now).execute();

@@ -3,10 +3,14 @@ import type { Account } from '../store/accountTables';
 import type { Transaction } from '../store/store';
 import type { Context } from './context';
 
-type MemberWork<Result> = (transaction: Transaction, member: Account) => Promise<Result>;
+type MemberCallback<Result> = (transaction: Transaction, member: Account) => Promise<Result>;
 
-/** Runs `work` under the account's lock, with the member read again, since a ban or deletion may have come first. */
-export function runAsMember<Result>(context: Context, actor: Account, work: MemberWork<Result>): Promise<Result> {
+/** Runs `callback` under the account's lock, with the member read again, since a ban or deletion may have come first. */
+export function runAsMember<Result>(
+    context: Context,
+    actor: Account,
+    callback: MemberCallback<Result>,
+): Promise<Result> {
     return context.store.runTransaction(async (transaction) => {
         await transaction.acquireLocks('account', [actor.email]);
         const member = await transaction.members.findById(actor.id);
@@ -14,12 +18,16 @@ export function runAsMember<Result>(context: Context, actor: Account, work: Memb
             throw new ApiError('signInRequired');
         }
         await transaction.setActingMember(member.id);
-        return work(transaction, member);
+        return callback(transaction, member);
     });
 }
 
 /** Like `runAsMember`, for writes to the community, which need a nickname and no ban. */
-export function runAsWriter<Result>(context: Context, actor: Account, work: MemberWork<Result>): Promise<Result> {
+export function runAsWriter<Result>(
+    context: Context,
+    actor: Account,
+    callback: MemberCallback<Result>,
+): Promise<Result> {
     return runAsMember(context, actor, (transaction, member) => {
         if (member.banned) {
             throw new ApiError('banned');
@@ -27,7 +35,7 @@ export function runAsWriter<Result>(context: Context, actor: Account, work: Memb
         if (member.nickname === null) {
             throw new ApiError('nicknameRequired');
         }
-        return work(transaction, member);
+        return callback(transaction, member);
     });
 }
 

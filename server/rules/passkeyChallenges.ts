@@ -47,7 +47,7 @@ function parseChallenge(clientDataJSON: string): string {
 }
 
 /**
- * Deletes the challenge in `clientDataJSON` in a transaction of its own, so that it is spent even if verification fails.
+ * Deletes the challenge in `clientDataJSON` in its own transaction, so that it is consumed even if verification fails.
  * SimpleWebAuthn keeps no state and would accept a replay. Returns the values that the response must match.
  */
 export async function consumeChallenge(context: Context, memberId: string | null, clientDataJSON: string) {

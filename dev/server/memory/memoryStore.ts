@@ -21,10 +21,10 @@ export function createMemoryStore(): Store {
     const committedState = createEmptyState();
     let previousTransaction: Promise<unknown> = Promise.resolve();
 
-    function updateState<Result>(work: (draftState: State) => Promise<Result>): Promise<Result> {
+    function updateState<Result>(callback: (draftState: State) => Promise<Result>): Promise<Result> {
         const transaction = previousTransaction.then(async () => {
             const draftState = { ...committedState };
-            const result = await work(draftState);
+            const result = await callback(draftState);
             Object.assign(committedState, draftState);
             return result;
         });
@@ -34,9 +34,9 @@ export function createMemoryStore(): Store {
 
     return {
         ...createTables(committedState),
-        runTransaction: (work) =>
+        runTransaction: (callback) =>
             updateState((state) =>
-                work({ ...createTables(state), acquireLocks: doNothing, setActingMember: doNothing }),
+                callback({ ...createTables(state), acquireLocks: doNothing, setActingMember: doNothing }),
             ),
         deleteExpired: (now) =>
             updateState(async (state) => {
