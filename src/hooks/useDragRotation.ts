@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { cancelAnimation, type SharedValue, useSharedValue, withDecay } from 'react-native-reanimated';
+import { cancelAnimation, type SharedValue, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 // Both are within the platforms' scroll thresholds: a sideways drag turns the view and a vertical one scrolls the page.
@@ -10,12 +10,6 @@ const FAILURE_OFFSET_Y = 8;
 const MIN_RADIUS = 40;
 const DECELERATION = 0.99;
 
-interface DragRotation {
-    /** True from the start of a drag until its momentum ends. */
-    isTurning: SharedValue<boolean>;
-    gesture: PanGesture;
-}
-
 /** The clockwise angle, in degrees, of the movement (`deltaX`, `deltaY`) at (`x`, `y`) from the centre. */
 function toAngle(x: number, y: number, deltaX: number, deltaY: number): number {
     'worklet';
@@ -24,10 +18,8 @@ function toAngle(x: number, y: number, deltaX: number, deltaY: number): number {
 }
 
 /** Drives `rotation`, in degrees clockwise. Attach `gesture` to a square of side `size` that does not rotate. */
-export function useDragRotation(rotation: SharedValue<number>, size: number, onDragStart: () => void): DragRotation {
-    const isTurning = useSharedValue(false);
-
-    const gesture = useMemo(
+export function useDragRotation(rotation: SharedValue<number>, size: number, onDragStart: () => void): PanGesture {
+    return useMemo(
         () =>
             Gesture.Pan()
                 .maxPointers(1)
@@ -35,7 +27,6 @@ export function useDragRotation(rotation: SharedValue<number>, size: number, onD
                 .failOffsetY([-FAILURE_OFFSET_Y, FAILURE_OFFSET_Y])
                 .onStart(() => {
                     cancelAnimation(rotation);
-                    isTurning.set(true);
                     scheduleOnRN(onDragStart);
                 })
                 .onChange(({ x, y, changeX, changeY }) => {
@@ -43,10 +34,8 @@ export function useDragRotation(rotation: SharedValue<number>, size: number, onD
                 })
                 .onEnd(({ x, y, velocityX, velocityY }) => {
                     const velocity = toAngle(x - size / 2, y - size / 2, velocityX, velocityY);
-                    rotation.set(withDecay({ velocity, deceleration: DECELERATION }, () => isTurning.set(false)));
+                    rotation.set(withDecay({ velocity, deceleration: DECELERATION }));
                 }),
-        [rotation, isTurning, size, onDragStart],
+        [rotation, size, onDragStart],
     );
-
-    return { isTurning, gesture };
 }

@@ -1,40 +1,42 @@
-import { formatClimateValue } from '@/components/climate/climateFactors';
-import { LABEL_SIZE, layOutPlane, PLANE_HEIGHT } from '@/components/climate/planeLayout';
+import { formatClimateValue, listClimateFactors } from '@/components/climate/climateFactors';
+import { layOutPlane, MARKER_SIZE, PLANE_HEIGHT } from '@/components/climate/planeLayout';
 import { computeClimate, parsePillarHanja, SEXAGENARY_CYCLE } from '@/engine';
 
-const PLOT_WIDTH = 300;
 const PILLARS = SEXAGENARY_CYCLE.slice(0, 12);
-const CLIMATES = PILLARS.flatMap((month) => [...PILLARS, null].map((hour) => computeClimate({ month, hour })));
 
-describe('for every month and hour', () => {
-    const layouts = CLIMATES.map((climate) => layOutPlane(climate, PLOT_WIDTH));
+function listCentres(pillars, width: number) {
+    const climate = computeClimate(pillars);
+    return layOutPlane(climate, listClimateFactors(pillars, climate), width).map(({ centre }) => centre);
+}
 
-    test('no label covers another', () => {
-        const hasOverlap = (markers) =>
-            markers.some(({ labelAnchor }, index) =>
-                markers
-                    .slice(index + 1)
-                    .some((other) => Math.abs(labelAnchor.y - other.labelAnchor.y) < LABEL_SIZE.height),
-            );
+function areOverlapping(first, second) {
+    return Math.round(Math.max(Math.abs(first.x - second.x), Math.abs(first.y - second.y))) < MARKER_SIZE;
+}
+
+// The plot's width in windows 320 and 390 points wide, and on a tablet.
+describe.each([272, 342, 592])('for every month and hour in a plot %i wide', (width) => {
+    const layouts = PILLARS.flatMap((month) => [...PILLARS, null].map((hour) => listCentres({ month, hour }, width)));
+
+    test('no marker overlaps another', () => {
+        const hasOverlap = (centres) =>
+            centres.some((centre, index) => centres.slice(index + 1).some((other) => areOverlapping(centre, other)));
 
         expect(layouts.filter(hasOverlap)).toEqual([]);
     });
 
-    test('every label is beside the plot and within its height', () => {
-        const isBesidePlot = ({ x, y }) => x > PLOT_WIDTH && Math.min(y, PLANE_HEIGHT - y) >= LABEL_SIZE.height / 2;
+    test('no marker leaves the plot', () => {
+        const margins = layouts.flat().map(({ x, y }) => Math.min(x, y, width - x, PLANE_HEIGHT - y));
 
-        expect(layouts.flat().filter(({ labelAnchor }) => !isBesidePlot(labelAnchor))).toEqual([]);
+        expect(Math.min(...margins)).toBeGreaterThan(MARKER_SIZE / 2);
     });
 });
 
 test('a 子 month is in the cold, wet corner and a 午 hour in the warm, dry one', () => {
-    const climate = computeClimate({ month: parsePillarHanja('丙子'), hour: parsePillarHanja('戊午') });
+    const [month, , hour] = listCentres({ month: parsePillarHanja('丙子'), hour: parsePillarHanja('戊午') }, 300);
 
-    const [month, , hour] = layOutPlane(climate, PLOT_WIDTH);
-
-    expect([month.dot, hour.dot]).toEqual([
-        { x: 284, y: 194 },
-        { x: 16, y: 16 },
+    expect([month, hour]).toEqual([
+        { x: 278, y: 250 },
+        { x: 22, y: 22 },
     ]);
 });
 

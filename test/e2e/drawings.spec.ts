@@ -126,6 +126,15 @@ test.describe('Compass', () => {
         await expect(page.getByText('Facing 子 0°')).toBeVisible();
     });
 
+    test('a drag that starts on a mountain does not open its Concept Sheet', async ({ page }) => {
+        await dragQuarterTurn(page);
+
+        await page.mouse.up();
+
+        await page.getByRole('radio', { name: 'Year', exact: true }).click();
+        await expect(page.getByRole('heading', { name: 'Ja, the Rat' })).toBeHidden();
+    });
+
     test('a mountain on the rose opens its Concept Sheet', async ({ page }) => {
         await page.getByRole('button', { name: 'Wind Trigram, 135°' }).click();
 

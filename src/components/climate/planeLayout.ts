@@ -1,63 +1,51 @@
-import type { Point, Size } from '@/components/drawing/geometry';
+import type { Point } from '@/components/drawing/geometry';
 import { type Climate, CLIMATE_SCORE_LIMIT } from '@/engine';
 import type { ClimateFactor } from './climateFactors';
 
-export const PLANE_HEIGHT = 210;
-export const LABEL_SIZE: Size = { width: 76, height: 26 };
-export const LABEL_GAP = 8;
+/** Factors have whole values, and one step is at least this long, so only equal values could overlap. */
+export const MARKER_SIZE = 38;
 
-const PLANE_PADDING = 16;
-const LABEL_PITCH = LABEL_SIZE.height + 8;
+const PLANE_PADDING = 22;
+
+export const PLANE_HEIGHT = 2 * (CLIMATE_SCORE_LIMIT * MARKER_SIZE + PLANE_PADDING);
 
 interface PlaneMarker {
-    name: ClimateFactor['name'] | 'total';
+    name: ClimateFactor['name'];
+    character: NonNullable<ClimateFactor['character']>;
     warmth: number;
     wetness: number;
-    dot: Point;
-    /** The middle of the label's left edge. */
-    labelAnchor: Point;
+    centre: Point;
 }
 
 /** Dry to wet runs left to right, and cold to warm runs upwards. */
-export function toPlanePoint(warmth: number, wetness: number, width: number): Point {
+function toPlanePoint(warmth: number, wetness: number, width: number): Point {
     return {
-        x: width / 2 + (wetness / CLIMATE_SCORE_LIMIT) * (width / 2 - PLANE_PADDING),
-        y: PLANE_HEIGHT / 2 - (warmth / CLIMATE_SCORE_LIMIT) * (PLANE_HEIGHT / 2 - PLANE_PADDING),
+        x: width / 2 + (wetness * (width / 2 - PLANE_PADDING)) / CLIMATE_SCORE_LIMIT,
+        y: PLANE_HEIGHT / 2 - warmth * MARKER_SIZE,
     };
 }
 
-/** The heights of labels in a column: evenly spaced, in the order of `dots` from the top, and centred on them. */
-function stackLabels(dots: Point[]): number[] {
-    const stackHeight = (dots.length - 1) * LABEL_PITCH;
-    const meanY = dots.reduce((sum, { y }) => sum + y, 0) / dots.length;
-    const firstY = Math.min(
-        Math.max(meanY - stackHeight / 2, PLANE_PADDING),
-        PLANE_HEIGHT - PLANE_PADDING - stackHeight,
-    );
-    // Of two level dots, the one nearer the labels takes the outer label, so that their leaders do not cross.
-    const outwards = (y: number) => (y < firstY + stackHeight / 2 ? -1 : 1);
-    const sortedDots = [...dots].sort(
-        (first, second) => first.y - second.y || outwards(first.y) * (first.x - second.x),
-    );
-    return dots.map((dot) => firstY + sortedDots.indexOf(dot) * LABEL_PITCH);
+/** Path data for a horizontal and a vertical line through a value. */
+export function traceCrosshair(warmth: number, wetness: number, width: number): string {
+    const { x, y } = toPlanePoint(warmth, wetness, width);
+    return `M0 ${y}H${width}M${x} 0V${PLANE_HEIGHT}`;
 }
 
-/** A dot at the exact value of each factor and of the total, in a plot of `width`, with labels to its right. */
-export function layOutPlane({ warmth, wetness }: Climate, width: number): PlaneMarker[] {
-    const values: Pick<PlaneMarker, 'name' | 'warmth' | 'wetness'>[] = [
-        { name: 'month', warmth: warmth.month.value, wetness: wetness.month.value },
-        { name: 'mainQi', warmth: warmth.mainQi.value, wetness: wetness.mainQi.value },
-    ];
-    if (warmth.hour && wetness.hour) {
-        values.push({ name: 'hour', warmth: warmth.hour.value, wetness: wetness.hour.value });
-    }
-    values.push({ name: 'total', warmth: warmth.score, wetness: wetness.score });
+/** A marker for each known factor. Factors with equal values stand side by side. */
+export function layOutPlane(climate: Climate, factors: ClimateFactor[], width: number): PlaneMarker[] {
+    const markers = factors.flatMap(({ name, character }) => {
+        const warmth = climate.warmth[name];
+        const wetness = climate.wetness[name];
+        return character && warmth && wetness
+            ? [{ name, character, warmth: warmth.value, wetness: wetness.value }]
+            : [];
+    });
 
-    const dots = values.map((value) => toPlanePoint(value.warmth, value.wetness, width));
-    const labelYs = stackLabels(dots);
-    return values.map((value, index) => ({
-        ...value,
-        dot: dots[index],
-        labelAnchor: { x: width + LABEL_GAP, y: labelYs[index] },
-    }));
+    return markers.map((marker) => {
+        const group = markers.filter(({ warmth, wetness }) => warmth === marker.warmth && wetness === marker.wetness);
+        const groupSpan = (group.length - 1) * MARKER_SIZE;
+        const { x, y } = toPlanePoint(marker.warmth, marker.wetness, width);
+        const firstX = Math.min(Math.max(x - groupSpan / 2, PLANE_PADDING), width - PLANE_PADDING - groupSpan);
+        return { ...marker, centre: { x: firstX + group.indexOf(marker) * MARKER_SIZE, y } };
+    });
 }

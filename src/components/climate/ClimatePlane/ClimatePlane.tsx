@@ -3,20 +3,15 @@ import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import Anchored from '@/components/drawing/Anchored/Anchored';
 import Drawing from '@/components/drawing/Drawing/Drawing';
-import { traceEllipse, traceLine, tracePolygon } from '@/components/drawing/geometry';
+import TermTile from '@/components/terms/TermTile/TermTile';
 import AppText from '@/components/ui/AppText/AppText';
 import type { Climate } from '@/engine';
 import { useCardWidth } from '@/hooks/useCardWidth';
-import { Colors } from '@/Theme';
+import { Colors, Sizes } from '@/Theme';
 import { type ClimateFactor, formatClimateValue } from '../climateFactors';
 import PlaneGrid from '../PlaneGrid/PlaneGrid';
-import PlaneLabel from '../PlaneLabel/PlaneLabel';
-import { LABEL_GAP, LABEL_SIZE, layOutPlane, PLANE_HEIGHT } from '../planeLayout';
+import { layOutPlane, MARKER_SIZE, PLANE_HEIGHT, traceCrosshair } from '../planeLayout';
 import { styles } from './ClimatePlane.styles';
-
-const FACTOR_RADIUS = 3.5;
-// A ring, so that the total stays visible around a factor with the same value.
-const TOTAL_RADIUS = 6.5;
 
 interface ClimatePlaneProps {
     climate: Climate;
@@ -26,11 +21,10 @@ interface ClimatePlaneProps {
 /** The factors and their total on both axes at once. */
 export default function ClimatePlane({ climate, factors }: ClimatePlaneProps) {
     const { t } = useTranslation('analysis');
-    const width = useCardWidth() - LABEL_GAP - LABEL_SIZE.width;
-    const markers = layOutPlane(climate, width);
-    const factorDots = markers.filter(({ name }) => name !== 'total').map(({ dot }) => dot);
-    const [total] = markers.filter(({ name }) => name === 'total');
-    const descriptions = markers.map(({ name, warmth, wetness }) =>
+    const width = useCardWidth();
+    const markers = layOutPlane(climate, factors, width);
+    const total = { name: 'total', warmth: climate.warmth.score, wetness: climate.wetness.score } as const;
+    const descriptions = [...markers, total].map(({ name, warmth, wetness }) =>
         t('climate.plane.pointLabel', {
             name: t(`climate.plane.markers.${name}`),
             warmth: formatClimateValue(warmth),
@@ -38,59 +32,44 @@ export default function ClimatePlane({ climate, factors }: ClimatePlaneProps) {
         }),
     );
 
-    const renderCorners = (warmth: 'warm' | 'cold') => (
-        <View aria-hidden style={[styles.corners, { width }]}>
-            {(['dry', 'wet'] as const).map((wetness) => (
-                <AppText key={wetness} variant="caption" tone="secondary" isDense>
-                    {t(`climate.plane.corners.${warmth}.${wetness}`)}
+    const renderCaptions = (captions: string[]) => (
+        <View aria-hidden style={styles.captions}>
+            {captions.map((caption) => (
+                <AppText key={caption} variant="caption" tone="secondary" isDense>
+                    {caption}
                 </AppText>
             ))}
         </View>
     );
 
     return (
-        <View style={styles.plane}>
-            {renderCorners('warm')}
+        <View style={[styles.plane, { width }]}>
+            {renderCaptions([t('climate.plane.corners.warm.dry'), t('climate.plane.corners.warm.wet')])}
             <View>
                 <Drawing label={descriptions.join(' ')} width={width} height={PLANE_HEIGHT}>
                     <PlaneGrid width={width} />
                     <Path
-                        d={tracePolygon(factorDots)}
-                        fill={Colors.text}
-                        fillOpacity={0.12}
+                        d={traceCrosshair(total.warmth, total.wetness, width)}
                         stroke={Colors.text}
-                        strokeOpacity={0.5}
-                        strokeDasharray={[3, 3]}
-                    />
-                    <Path
-                        d={markers.map(({ dot, labelAnchor }) => traceLine([dot, labelAnchor])).join('')}
-                        stroke={Colors.textSecondary}
-                    />
-                    <Path
-                        d={traceEllipse(total.dot.x, total.dot.y, TOTAL_RADIUS)}
-                        fill={Colors.bar}
-                        stroke={Colors.text}
-                        strokeWidth={2}
-                    />
-                    <Path
-                        d={factorDots.map(({ x, y }) => traceEllipse(x, y, FACTOR_RADIUS)).join('')}
-                        fill={Colors.text}
+                        strokeDasharray={[4, 4]}
                     />
                 </Drawing>
-                {markers.map(({ name, labelAnchor }) => (
-                    <Anchored
-                        key={name}
-                        centre={{ ...labelAnchor, x: labelAnchor.x + LABEL_SIZE.width / 2 }}
-                        {...LABEL_SIZE}
-                    >
-                        <PlaneLabel
-                            title={t(`climate.plane.markers.${name}`)}
-                            character={factors.find((factor) => factor.name === name)?.character ?? null}
-                        />
+                {markers.map(({ name, character, centre }) => (
+                    <Anchored key={name} centre={centre} width={MARKER_SIZE} height={MARKER_SIZE}>
+                        <TermTile {...character} size={Sizes.denseTouchTarget} />
+                        <View style={styles.nameTag}>
+                            <AppText variant="micro" allowFontScaling={false}>
+                                {t(`climate.plane.markers.${name}`)}
+                            </AppText>
+                        </View>
                     </Anchored>
                 ))}
             </View>
-            {renderCorners('cold')}
+            {renderCaptions([
+                t('climate.plane.corners.cold.dry'),
+                t('climate.plane.totalLegend'),
+                t('climate.plane.corners.cold.wet'),
+            ])}
         </View>
     );
 }

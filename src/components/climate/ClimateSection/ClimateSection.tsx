@@ -1,3 +1,4 @@
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import { BRANCHES, computeClimate, type Pillars } from '@/engine';
 import { listClimateFactors } from '../climateFactors';
 import ClimateGaugeCard from '../ClimateGaugeCard/ClimateGaugeCard';
@@ -15,9 +16,11 @@ export default function ClimateSection({ pillars }: ClimateSectionProps) {
     return (
         <>
             <ClimateGaugeCard climate={climate} factors={factors} />
-            <ClimateRelationCard climate={climate} factors={factors} dayStem={pillars.day.stem} />
-            <ClimateTextCard termKey={`monthClimate.${BRANCHES[pillars.month.branch]}`} />
-            {pillars.hour && <ClimateTextCard termKey={`hourClimate.${BRANCHES[pillars.hour.branch]}`} />}
+            <BelowFold>
+                <ClimateRelationCard climate={climate} factors={factors} dayStem={pillars.day.stem} />
+                <ClimateTextCard termKey={`monthClimate.${BRANCHES[pillars.month.branch]}`} />
+                {pillars.hour && <ClimateTextCard termKey={`hourClimate.${BRANCHES[pillars.hour.branch]}`} />}
+            </BelowFold>
         </>
     );
 }

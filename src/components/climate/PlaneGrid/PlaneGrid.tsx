@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { CLIMATE_SCORE_LIMIT } from '@/engine';
 import { ClimateColors, Colors, Radii } from '@/Theme';
-import { PLANE_HEIGHT, toPlanePoint } from '../planeLayout';
+import { PLANE_HEIGHT, traceCrosshair } from '../planeLayout';
 
 const GRID_VALUES = Array.from({ length: 2 * CLIMATE_SCORE_LIMIT + 1 }, (_, index) => index - CLIMATE_SCORE_LIMIT);
 
@@ -12,10 +12,7 @@ interface PlaneGridProps {
 
 export default function PlaneGrid({ width }: PlaneGridProps) {
     const gradientId = useId();
-    const traceGridLines = (value: number) => {
-        const { x, y } = toPlanePoint(value, value, width);
-        return `M0 ${y}H${width}M${x} 0V${PLANE_HEIGHT}`;
-    };
+    const traceGridLines = (value: number) => traceCrosshair(value, value, width);
 
     return (
         <>

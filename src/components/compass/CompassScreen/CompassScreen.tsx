@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChartTabScreen from '@/components/chartTabs/ChartTabScreen/ChartTabScreen';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import AppText from '@/components/ui/AppText/AppText';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import Segments from '@/components/ui/Segments/Segments';
@@ -32,23 +33,25 @@ export default function CompassScreen() {
                     value={starSet}
                     onChange={setStarSet}
                 />
-                {span && (
+                <BelowFold>
+                    {span && (
+                        <DirectionList
+                            testID="period-directions"
+                            title={t(`lists.${span.unit}`)}
+                            location={t('outsideRing')}
+                            stars={periodStars}
+                        />
+                    )}
                     <DirectionList
-                        testID="period-directions"
-                        title={t(`lists.${span.unit}`)}
-                        location={t('outsideRing')}
-                        stars={periodStars}
+                        testID="natal-directions"
+                        title={t('lists.natal')}
+                        location={t('insideRing')}
+                        stars={natalStars}
                     />
-                )}
-                <DirectionList
-                    testID="natal-directions"
-                    title={t('lists.natal')}
-                    location={t('insideRing')}
-                    stars={natalStars}
-                />
-                <AppText variant="caption" tone="secondary">
-                    {t('note')}
-                </AppText>
+                    <AppText variant="caption" tone="secondary">
+                        {t('note')}
+                    </AppText>
+                </BelowFold>
             </ScrollBody>
         </ChartTabScreen>
     );

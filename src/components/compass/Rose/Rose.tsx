@@ -36,7 +36,7 @@ export default function Rose({ natalStars, periodStars, rotation, onDragStart }:
     const size = Math.min(useCardWidth(CARD_MARGIN), MAX_SIZE);
     const scale = size / ROSE_SIZE;
     const layout = layOutRose(natalStars, periodStars);
-    const { gesture, isTurning } = useDragRotation(rotation, size, onDragStart);
+    const gesture = useDragRotation(rotation, size, onDragStart);
     const roseStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
     const uprightStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${-rotation.get()}deg` }] }));
     const context = useMemo(() => ({ scale, uprightStyle }), [scale, uprightStyle]);
@@ -51,7 +51,7 @@ export default function Rose({ natalStars, periodStars, rotation, onDragStart }:
                             <RoseMarks layout={layout} />
                         </Drawing>
                         <RoseContext value={context}>
-                            <RoseLabels scale={scale} isTurning={isTurning} />
+                            <RoseLabels scale={scale} />
                             {layout.badges.map(({ star, centre }, index) => (
                                 <RoseItem key={index} centre={centre} size={BADGE_SIZE} isDecorative>
                                     <StarBadge star={star} size={BADGE_SIZE * scale} />

@@ -1,9 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
 import { getPolarPoint, ORIGIN } from '@/components/drawing/geometry';
-import Touchable from '@/components/ui/Touchable/Touchable';
+import RowButton from '@/components/library/RowButton/RowButton';
 import { getTermTitle } from '@/content/glossary';
 import { getDirectionCharacter } from '@/content/mountains';
 import { type Mountain, MOUNTAINS } from '@/engine';
@@ -20,11 +19,9 @@ const CARDINAL_POINTS = ['north', 'east', 'south', 'west'] as const;
 
 interface RoseLabelsProps {
     scale: number;
-    /** A press that ends while the rose turns is part of the drag, not a choice of mountain. */
-    isTurning: SharedValue<boolean>;
 }
 
-function RoseLabels({ scale, isTurning }: RoseLabelsProps) {
+function RoseLabels({ scale }: RoseLabelsProps) {
     const { t } = useTranslation('compass');
     const language = useLanguage();
     const script = useSetting('script');
@@ -33,16 +30,12 @@ function RoseLabels({ scale, isTurning }: RoseLabelsProps) {
     const renderMountain = ({ hanja, bearing }: Mountain) => {
         const character = getDirectionCharacter(hanja);
         const color = character.element ? ElementColors[character.element].text : Colors.textSecondary;
-        const handlePress = () => {
-            if (!isTurning.get()) {
-                openConcept({ key: character.key });
-            }
-        };
+        // Unlike a `Pressable`, a `RowButton` is cancelled by the drag gesture.
         return (
             <RoseItem key={hanja} centre={getPolarPoint(ORIGIN, ROSE_RADII.mountains, bearing)} size={LABEL_SIZE}>
-                <Touchable
-                    aria-label={`${getTermTitle(character.key, language)}, ${bearing}°`}
-                    onPress={handlePress}
+                <RowButton
+                    label={`${getTermTitle(character.key, language)}, ${bearing}°`}
+                    onPress={() => openConcept({ key: character.key })}
                     style={styles.mountain}
                 >
                     <Text
@@ -51,7 +44,7 @@ function RoseLabels({ scale, isTurning }: RoseLabelsProps) {
                     >
                         {character[script]}
                     </Text>
-                </Touchable>
+                </RowButton>
             </RoseItem>
         );
     };

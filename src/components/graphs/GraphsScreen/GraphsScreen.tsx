@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ChartTabScreen from '@/components/chartTabs/ChartTabScreen/ChartTabScreen';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import TermChip from '@/components/terms/TermChip/TermChip';
 import AppText from '@/components/ui/AppText/AppText';
 import ChipGroup from '@/components/ui/ChipGroup/ChipGroup';
@@ -42,14 +43,16 @@ export default function GraphsScreen() {
             </View>
             <ScrollBody>
                 <MajorGraphCard currentLuck={currentLuck} hiddenPositions={hiddenPositions} />
-                <YearlyGraphCard currentYear={currentLuck.yearly.year} hiddenPositions={hiddenPositions} />
-                <ChipGroup>
-                    <TermChip concept={{ key: 'basics.strengthScore' }} />
-                    <TermChip concept={{ key: 'basics.lifeStages' }} />
-                </ChipGroup>
-                <AppText variant="caption" tone="secondary">
-                    {t('note')}
-                </AppText>
+                <BelowFold>
+                    <YearlyGraphCard currentYear={currentLuck.yearly.year} hiddenPositions={hiddenPositions} />
+                    <ChipGroup>
+                        <TermChip concept={{ key: 'basics.strengthScore' }} />
+                        <TermChip concept={{ key: 'basics.lifeStages' }} />
+                    </ChipGroup>
+                    <AppText variant="caption" tone="secondary">
+                        {t('note')}
+                    </AppText>
+                </BelowFold>
             </ScrollBody>
         </ChartTabScreen>
     );
