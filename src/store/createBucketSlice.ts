@@ -1,5 +1,5 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { type BucketList, countRecords } from '@/services/storage/bucketList';
+import { type BucketList, countRecords, omitOutdatedCopies } from '@/services/storage/bucketList';
 import {
     type Bucket,
     type BucketFormat,
@@ -70,19 +70,22 @@ export function createBucketSlice<Name extends string, Item extends Identified>(
             }
 
             const buckets: Bucket<Item>[] = [];
-            const seenIds = new Set<string>();
             let isFirstPageShown = false;
             for (const index of indexes) {
                 if (!isFirstPageShown && countRecords(buckets) >= FIRST_PAGE_SIZE) {
-                    dispatch(setState(createState('partial', buckets)));
+                    dispatch(setState(createState('partial', omitOutdatedCopies(buckets))));
                     isFirstPageShown = true;
                 }
                 // One native read at a time: each returns to the event loop, so the screen stays responsive.
-                const bucket = await readBucket(storage, format, index, seenIds);
+                const bucket = await readBucket(storage, format, index);
                 buildIndex(bucket);
                 buckets.push(bucket);
             }
-            dispatch(setState(createState('loaded', buckets)));
+
+            const currentBuckets = omitOutdatedCopies(buckets);
+            dispatch(setState(createState('loaded', currentBuckets)));
+            // A stored copy would reappear once its record is deleted. After a failed write, the next start tries again.
+            await dispatch(commitBuckets(currentBuckets.filter((bucket) => !buckets.includes(bucket)))).catch(() => {});
         };
     }
 

@@ -51,17 +51,37 @@ export function planUpsert<Item extends Identified>(
         : planAppend(buckets, [record], capacity);
 }
 
+function omitRecords<Item extends Identified>(bucket: Bucket<Item>, ids: readonly string[]): Bucket<Item> {
+    const records = new Map(bucket.records);
+    ids.forEach((id) => records.delete(id));
+    return { ...bucket, records };
+}
+
 export function planRemoval<Item extends Identified>(
     buckets: BucketList<Item>,
     ids: readonly string[],
 ): Bucket<Item>[] {
     return buckets
         .filter((bucket) => ids.some((id) => bucket.records.has(id)))
-        .map((bucket) => {
-            const records = new Map(bucket.records);
-            ids.forEach((id) => records.delete(id));
-            return { ...bucket, records };
-        });
+        .map((bucket) => omitRecords(bucket, ids));
+}
+
+/**
+ * Keeps the last updated of the records that share an id. An import creates such copies while the bucket of the
+ * original cannot be read. A bucket that loses no record is returned by reference.
+ */
+export function omitOutdatedCopies<Item extends Identified>(buckets: BucketList<Item>): Bucket<Item>[] {
+    const latestById = new Map<string, Item>();
+    for (const record of listRecords(buckets)) {
+        const latest = latestById.get(record.id);
+        if (!latest || Date.parse(record.updatedAt) > Date.parse(latest.updatedAt)) {
+            latestById.set(record.id, record);
+        }
+    }
+    return buckets.map((bucket) => {
+        const outdatedIds = [...bucket.records.keys()].filter((id) => bucket.records.get(id) !== latestById.get(id));
+        return outdatedIds.length > 0 ? omitRecords(bucket, outdatedIds) : bucket;
+    });
 }
 
 export function hasUnreadableData(bucket: Bucket<Identified>): boolean {

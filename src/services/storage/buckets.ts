@@ -8,6 +8,8 @@ const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), records: z
 
 export interface Identified {
     id: string;
+    /** ISO 8601. */
+    updatedAt: string;
 }
 
 export interface BucketFormat<Item extends Identified> {
@@ -46,12 +48,11 @@ export async function listBucketIndexes(storage: KeyValueStorage, format: Bucket
         .sort((first, second) => second - first);
 }
 
-/** Never rejects. A record whose id is in `seenIds` counts as unreadable; the other ids are added to `seenIds`. */
+/** Never rejects. */
 export async function readBucket<Item extends Identified>(
     storage: KeyValueStorage,
     format: BucketFormat<Item>,
     index: number,
-    seenIds: Set<string>,
 ): Promise<Bucket<Item>> {
     const text = await storage.getItem(getBucketKey(format, index)).catch(() => null);
     const envelope = envelopeSchema.safeParse(text === null ? undefined : tryParseJson(text));
@@ -63,8 +64,7 @@ export async function readBucket<Item extends Identified>(
     const unreadableRecords: unknown[] = [];
     for (const value of envelope.data.records) {
         const result = format.schema.safeParse(value);
-        if (result.success && !seenIds.has(result.data.id)) {
-            seenIds.add(result.data.id);
+        if (result.success && !records.has(result.data.id)) {
             records.set(result.data.id, result.data);
         } else {
             unreadableRecords.push(value);

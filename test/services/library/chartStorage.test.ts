@@ -1,5 +1,4 @@
 import { CHART_BUCKETS, NOTE_BUCKETS } from '@/services/library/bucketFormats';
-import { hasUnreadableData } from '@/services/storage/bucketList';
 import { createRecoveryText } from '@/store/backupThunks';
 import { deleteChart, findDuplicateChart, saveChart, setChartLabels } from '@/store/chartsSlice';
 import { NOTE_LENGTH } from '@/types/chartNote';
@@ -143,14 +142,6 @@ describe('unreadable data', () => {
         await expect(dispatch(saveChart(profile))).rejects.toThrow('got "failed"');
     });
 
-    test('of two records with one id, the older is reported as unreadable', async () => {
-        const { getState } = await openSeededLibrary([profile], [], {
-            'charts/1': toStorageItems([profile])['charts/0'],
-        });
-
-        expect(getState().charts.buckets.filter(hasUnreadableData)).toMatchObject([{ index: 0 }]);
-    });
-
     test('the recovery file holds the stored text and the notes of the unreadable charts', async () => {
         const { dispatch } = await openSeededLibrary([], [createNote()], { 'charts/0': '{"vers' });
 
@@ -158,5 +149,35 @@ describe('unreadable data', () => {
             buckets: { 'charts/0': '{"vers' },
             notesWithoutChart: [createNote()],
         });
+    });
+});
+
+describe('an older backup imported while a bucket could not be read', () => {
+    const editedProfile = createProfile({ name: 'Edited after the backup', updatedAt: '2026-06-01T00:00:00.000Z' });
+    let storage;
+    let impairedLibrary;
+
+    beforeEach(async () => {
+        storage = createMemoryStorage(toStorageItems([editedProfile]));
+        impairedLibrary = await openLibrary({ ...storage, getItem: () => Promise.reject(new Error('I/O error')) });
+        await impairedLibrary.importText(JSON.stringify([profile]));
+    });
+
+    test('does not hide the newer original after a restart', async () => {
+        expect((await openLibrary(storage)).listProfiles()).toEqual([editedProfile]);
+    });
+
+    test('replaces the original once it has been edited', async () => {
+        const latestProfile = createProfile({ name: 'Edited after the import', updatedAt: '2026-07-01T00:00:00.000Z' });
+
+        await impairedLibrary.dispatch(saveChart(latestProfile));
+
+        expect((await openLibrary(storage)).listProfiles()).toEqual([latestProfile]);
+    });
+
+    test('does not bring the chart back after it is deleted', async () => {
+        await (await openLibrary(storage)).dispatch(deleteChart(profile.id));
+
+        expect((await openLibrary(storage)).listProfiles()).toEqual([]);
     });
 });
