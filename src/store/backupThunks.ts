@@ -1,11 +1,10 @@
 import { readBackupRows } from '@/services/backup/readBackupRows';
+import { selectImportedRecords } from '@/services/backup/selectImportedRecords';
 import { serializeBackup } from '@/services/backup/serializeBackup';
 import { serializeUnreadableData } from '@/services/backup/serializeUnreadableData';
-import { type InvalidRow, validateRows } from '@/services/backup/validateRows';
+import { type InvalidRow, type ValidatedRows, validateRows } from '@/services/backup/validateRows';
 import { CHART_BUCKETS, NOTE_BUCKETS } from '@/services/library/bucketFormats';
-import { estimateNoteBytes, LibraryFullError, MAX_CHART_COUNT, MAX_TOTAL_NOTE_BYTES } from '@/services/library/limits';
-import { sumNoteBytes } from '@/services/library/noteIndex';
-import { countRecords, listRecords, planAppend, selectNewRecords } from '@/services/storage/bucketList';
+import { listRecords, planAppend } from '@/services/storage/bucketList';
 import type { AppThunk } from './appStore';
 import { commitChartBuckets } from './chartsSlice';
 import { getLoadedBuckets } from './createBucketSlice';
@@ -32,37 +31,25 @@ export function createRecoveryText(): AppThunk<Promise<string>> {
     );
 }
 
-/**
- * Adds the charts and notes whose ids are new. Notes are matched by their own ids, so repeating an interrupted import
- * completes it. A `BackupFileError` or a `LibraryFullError` is thrown before the first write.
- * `onProgress` receives a fraction from 0 to 1: the first half is validation, the second half is writing.
- */
-export function importBackup(
-    bytes: Uint8Array,
+function writeImport(
+    { profiles, notes, invalidRows }: ValidatedRows,
     onProgress: (fraction: number) => void,
 ): AppThunk<Promise<ImportReport>> {
     return enqueueStorageTask(async (dispatch, getState) => {
         const chartBuckets = getLoadedBuckets(getState().charts);
         const noteBuckets = getLoadedBuckets(getState().notes);
-        const { profiles, notes, invalidRows } = await validateRows(readBackupRows(bytes), (fraction) =>
-            onProgress(fraction / 2),
-        );
-
-        const newProfiles = selectNewRecords(chartBuckets, profiles);
-        const newNotes = selectNewRecords(noteBuckets, notes);
-        if (countRecords(chartBuckets) + newProfiles.length > MAX_CHART_COUNT) {
-            throw new LibraryFullError('charts');
-        }
-        if (sumNoteBytes(noteBuckets) + estimateNoteBytes(newNotes) > MAX_TOTAL_NOTE_BYTES) {
-            throw new LibraryFullError('notes');
-        }
+        const { newProfiles, newNotes } = selectImportedRecords({ profiles, notes }, chartBuckets, noteBuckets);
 
         const chartWrites = planAppend(chartBuckets, newProfiles, CHART_BUCKETS.capacity);
         const noteWrites = planAppend(noteBuckets, newNotes, NOTE_BUCKETS.capacity);
         let writeCount = 0;
-        const reportWrite = () => onProgress((1 + ++writeCount / (chartWrites.length + noteWrites.length)) / 2);
-        await dispatch(commitChartBuckets(chartWrites, reportWrite));
+        function reportWrite() {
+            writeCount += 1;
+            onProgress(writeCount / (chartWrites.length + noteWrites.length));
+        }
+        // Notes first: repeating an interrupted import skips the charts that were written, so those must be complete.
         await dispatch(commitNoteBuckets(noteWrites, reportWrite));
+        await dispatch(commitChartBuckets(chartWrites, reportWrite));
 
         return {
             addedCount: newProfiles.length,
@@ -71,4 +58,19 @@ export function importBackup(
             invalidRows,
         };
     });
+}
+
+/**
+ * Adds the charts whose ids are new, with their notes. A `BackupFileError` or a `LibraryFullError` is thrown before
+ * the first write. `onProgress` receives a fraction from 0 to 1: the first half is validation, the second is writing.
+ */
+export function importBackup(
+    bytes: Uint8Array,
+    onProgress: (fraction: number) => void,
+): AppThunk<Promise<ImportReport>> {
+    return async (dispatch) => {
+        // Validation runs outside the storage queue, so that it does not delay a save.
+        const rows = await validateRows(readBackupRows(bytes), (fraction) => onProgress(fraction / 2));
+        return dispatch(writeImport(rows, (fraction) => onProgress((1 + fraction) / 2)));
+    };
 }

@@ -29,11 +29,16 @@ function normalizeTimestamp(value: unknown): unknown {
     return Number.isNaN(date.getTime()) ? value : date.toISOString();
 }
 
-/** Normalises the fields that charts and notes share. */
-export function normalizeRecord(row: Row): Row {
+function normalizeId(value: unknown): unknown {
+    return typeof value === 'string' ? value.toLowerCase() : value;
+}
+
+export function normalizeNoteRow(row: Row, chartId: string): Row {
     return {
-        ...row,
-        id: typeof row.id === 'string' ? row.id.toLowerCase() : row.id,
+        id: normalizeId(row.id),
+        chartId,
+        date: row.date,
+        text: row.text,
         createdAt: normalizeTimestamp(row.createdAt),
         updatedAt: normalizeTimestamp(row.updatedAt),
     };
@@ -41,7 +46,10 @@ export function normalizeRecord(row: Row): Row {
 
 export function normalizeChartRow(row: Row): Row {
     return {
-        ...normalizeRecord(row),
+        ...row,
+        id: normalizeId(row.id),
+        createdAt: normalizeTimestamp(row.createdAt),
+        updatedAt: normalizeTimestamp(row.updatedAt),
         // Many serializers omit a null field.
         birthTime: normalizeTime(omitBlank(row.birthTime) ?? null),
         timeZone: omitBlank(row.timeZone),

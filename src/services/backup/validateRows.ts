@@ -2,20 +2,21 @@ import type { z } from 'zod';
 import type { InputError } from '@/engine';
 import { type ChartNote, chartNoteSchema } from '@/types/chartNote';
 import { type ChartProfile, chartProfileSchema, NAME_LENGTH } from '@/types/chartProfile';
-import { isRow, normalizeChartRow, normalizeRecord, type Row } from './normalizeRow';
+import { isRow, normalizeChartRow, normalizeNoteRow, type Row } from './normalizeRow';
 
 const ROWS_PER_TASK = 500;
 
-export type FieldName = keyof ChartProfile | Exclude<keyof ChartNote, 'chartId'> | 'notes';
+type FieldName = keyof ChartProfile | Exclude<keyof ChartNote, 'chartId'> | 'notes';
 
 export type RowProblem =
     | { type: 'notObject' }
     | { type: 'missing' | 'invalid' | 'garbled'; field: FieldName }
     | { type: 'birth'; inputError: InputError };
 
-/** A chart, or with `noteNumber` one of its notes, that cannot be imported. Both numbers count from 1. */
+/** A chart that cannot be imported. `rowNumber` and `noteNumber` count from 1. */
 export interface InvalidRow {
     rowNumber: number;
+    /** Set when `problems` are those of the chart's first invalid note. */
     noteNumber?: number;
     name?: string;
     problems: RowProblem[];
@@ -50,31 +51,37 @@ function parseRecord<Item>(
     return { record: data, problems: error?.issues.map((issue) => toProblem(issue, value)) ?? [] };
 }
 
-/** Appends the chart, notes and problems of one row to `output`. An invalid note does not exclude its chart. */
+/**
+ * Appends one row to `output`. An invalid note makes its whole row invalid: once a chart is saved, importing the
+ * corrected file would skip it.
+ */
 function validateRow(value: unknown, rowNumber: number, output: ValidatedRows): void {
     const row = isRow(value) ? value : {};
-    const name = typeof row.name === 'string' ? row.name.trim().slice(0, NAME_LENGTH.max) : undefined;
+
+    function rejectRow(problems: RowProblem[], noteNumber?: number) {
+        const name = typeof row.name === 'string' ? row.name.trim().slice(0, NAME_LENGTH.max) : undefined;
+        output.invalidRows.push({ rowNumber, noteNumber, name, problems });
+    }
+
     const { record: profile, problems } = parseRecord(value, chartProfileSchema, normalizeChartRow);
     if (!profile) {
-        output.invalidRows.push({ rowNumber, name, problems });
-        return;
+        return rejectRow(problems);
     }
-    output.profiles.push(profile);
-
     const noteValues = row.notes || [];
     if (!Array.isArray(noteValues)) {
-        output.invalidRows.push({ rowNumber, noteNumber: 1, name, problems: [{ type: 'invalid', field: 'notes' }] });
-        return;
+        return rejectRow([{ type: 'invalid', field: 'notes' }]);
     }
-    const normalizeNote = (noteRow: Row) => ({ ...normalizeRecord(noteRow), chartId: profile.id });
-    noteValues.forEach((noteValue, index) => {
-        const note = parseRecord(noteValue, chartNoteSchema, normalizeNote);
-        if (note.record) {
-            output.notes.push(note.record);
-        } else {
-            output.invalidRows.push({ rowNumber, noteNumber: index + 1, name, problems: note.problems });
+
+    const notes: ChartNote[] = [];
+    for (const noteValue of noteValues) {
+        const note = parseRecord(noteValue, chartNoteSchema, (noteRow) => normalizeNoteRow(noteRow, profile.id));
+        if (!note.record) {
+            return rejectRow(note.problems, notes.length + 1);
         }
-    });
+        notes.push(note.record);
+    }
+    output.profiles.push(profile);
+    notes.forEach((note) => output.notes.push(note));
 }
 
 /** Yields to the event loop between batches. `onProgress` receives the validated fraction, from 0 to 1. */

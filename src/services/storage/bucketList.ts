@@ -87,13 +87,3 @@ export function omitOutdatedCopies<Item extends Identified>(buckets: BucketList<
 export function hasUnreadableData(bucket: Bucket<Identified>): boolean {
     return !bucket.isReadable || bucket.unreadableRecords.length > 0;
 }
-
-/** The `candidates` whose ids are neither stored nor used by an earlier candidate. */
-export function selectNewRecords<Item extends Identified>(buckets: BucketList<Item>, candidates: Item[]): Item[] {
-    const seenIds = new Set(buckets.flatMap((bucket) => [...bucket.records.keys()]));
-    return candidates.filter(({ id }) => {
-        const isNew = !seenIds.has(id);
-        seenIds.add(id);
-        return isNew;
-    });
-}

@@ -46,6 +46,44 @@ test('an import never changes a saved chart', async () => {
     expect(listProfiles()).toEqual([createProfile()]);
 });
 
+test('an import does not restore a note that was deleted from a saved chart', async () => {
+    const { importText, listNotes } = await openSeededLibrary([createProfile()]);
+
+    await importText(createFileText([createProfile()], [createNote()]));
+
+    expect(listNotes()).toEqual([]);
+});
+
+test('an import restores the notes of a saved chart when the stored ones are unreadable', async () => {
+    const { importText, listNotes } = await openSeededLibrary([createProfile()], [], { 'notes/0': '{"vers' });
+
+    await importText(createFileText([createProfile()], [createNote()]));
+
+    expect(listNotes()).toEqual([createNote()]);
+});
+
+test('a note that was reported as invalid is imported once it is corrected', async () => {
+    const { importText, listNotes } = await openLibrary();
+    await importText(createFileText([createProfile()], [createNote({ date: 'Monday' })]));
+
+    await importText(createFileText([createProfile()], [createNote()]));
+
+    expect(listNotes()).toEqual([createNote()]);
+});
+
+test('charts saved at every step of an import survive a restart beside the imported ones', async () => {
+    const importedProfiles = generateProfiles(1000);
+    const { dispatch, importText, storage } = await openLibrary();
+    const saves = [];
+
+    await importText(createFileText(importedProfiles), () => {
+        saves.push(dispatch(saveChart(createProfile({ id: createId(saves.length) }))));
+    });
+    await Promise.all(saves);
+
+    expect((await openLibrary(storage)).listProfiles()).toHaveLength(importedProfiles.length + saves.length);
+});
+
 test('an id that repeats within the file is skipped, whatever its case', async () => {
     const id = 'abcdef00-0000-4000-a000-000000000000';
     const { importText } = await openLibrary();
