@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
-import type { ChartEntry, ChartSort } from '@/services/library/chartIndex';
+import type { ChartEntry } from '@/services/library/chartIndex';
 import { createChartSearch } from '@/services/library/chartSearch';
 import { queryCharts } from '@/services/library/queryCharts';
 import type { ChartProfile } from '@/types/chartProfile';
+import type { ChartSort } from '@/types/settings';
 import { useAppSelector } from './useAppStore';
 
 const PAGE_SIZE = 20;

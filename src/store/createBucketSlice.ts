@@ -3,7 +3,7 @@ import { type BucketList, countRecords, omitOutdatedCopies } from '@/services/st
 import {
     type Bucket,
     type BucketFormat,
-    type Identified,
+    type StoredRecord,
     listBucketIndexes,
     readBucket,
     writeBucket,
@@ -13,14 +13,14 @@ import type { AppThunk } from './appStore';
 /** Enough records to fill a tablet's screen. */
 const FIRST_PAGE_SIZE = 30;
 
-export interface BucketState<Item extends Identified> {
+export interface BucketState<Item extends StoredRecord> {
     /** `partial`: the newest records are available and the rest are still being read. */
     status: 'loading' | 'partial' | 'loaded' | 'failed';
     buckets: BucketList<Item>;
 }
 
 /** Immer does not traverse a frozen value, which keeps a reducer's cost independent of the record count. */
-function createState<Item extends Identified>(
+function createState<Item extends StoredRecord>(
     status: BucketState<Item>['status'],
     buckets: BucketList<Item>,
 ): BucketState<Item> {
@@ -28,7 +28,7 @@ function createState<Item extends Identified>(
 }
 
 /** Throws unless every bucket has been read: a write planned from part of the list could overwrite the rest. */
-export function getLoadedBuckets<Item extends Identified>({ status, buckets }: BucketState<Item>): BucketList<Item> {
+export function getLoadedBuckets<Item extends StoredRecord>({ status, buckets }: BucketState<Item>): BucketList<Item> {
     if (status !== 'loaded') {
         throw new Error(`Expected the status "loaded", got "${status}"`);
     }
@@ -39,7 +39,7 @@ export function getLoadedBuckets<Item extends Identified>({ status, buckets }: B
  * Mirrors the buckets of `format` in the state. `buildIndex` is called for each bucket as it is read or written,
  * which spreads the cost of indexing over many short tasks.
  */
-export function createBucketSlice<Name extends string, Item extends Identified>(
+export function createBucketSlice<Name extends string, Item extends StoredRecord>(
     name: Name,
     format: BucketFormat<Item>,
     buildIndex: (bucket: Bucket<Item>) => unknown,

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { defineStoredValue } from '@/services/storage/storedValue';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/types/settings';
 import type { AppThunk } from './appStore';
+import { enqueueStorageTask } from './enqueueStorageTask';
 
 export const storedSettings = defineStoredValue('settings', settingsSchema);
 
@@ -13,10 +14,13 @@ export const settingsSlice = createSlice({
             state.isLoaded = true;
             state.values = action.payload;
         },
+        updateSettings(state, action: PayloadAction<Partial<Settings>>) {
+            Object.assign(state.values, action.payload);
+        },
     },
 });
 
-const { setSettings } = settingsSlice.actions;
+const { setSettings, updateSettings } = settingsSlice.actions;
 
 export function loadSettings(): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { storage }) => {
@@ -26,16 +30,23 @@ export function loadSettings(): AppThunk<Promise<void>> {
     };
 }
 
-/** Applies `changes` at once. If the write fails, restores the previous values and rejects. */
+/** Merges into the stored settings, not the state, which holds the defaults after a failed read. */
+function writeSettings(changes: Partial<Settings>): AppThunk<Promise<void>> {
+    return enqueueStorageTask(async (_dispatch, _getState, { storage }) => {
+        const settings = (await storedSettings.read(storage)) ?? DEFAULT_SETTINGS;
+        await storedSettings.write(storage, { ...settings, ...changes });
+    });
+}
+
+/** Applies `changes` at once. If the write fails, restores the previous values of those settings and rejects. */
 export function saveSettings(changes: Partial<Settings>): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { storage }) => {
-        const previousSettings = getState().settings.values;
-        const nextSettings = { ...previousSettings, ...changes };
-        dispatch(setSettings(nextSettings));
+    return async (dispatch, getState) => {
+        const previousEntries = Object.entries(getState().settings.values).filter(([name]) => name in changes);
+        dispatch(updateSettings(changes));
         try {
-            await storedSettings.write(storage, nextSettings);
+            await dispatch(writeSettings(changes));
         } catch (error) {
-            dispatch(setSettings(previousSettings));
+            dispatch(updateSettings(Object.fromEntries(previousEntries)));
             throw error;
         }
     };

@@ -18,6 +18,7 @@ test('true solar time is off by default', async () => {
 test('a setting survives a restart', async () => {
     const services = await renderApp('/settings');
     fireEvent.press(screen.getByRole('radio', { name: 'Korean age' }));
+    await waitFor(() => expect(services.storage.items.has('settings')).toBe(true));
     screen.unmount();
 
     await renderApp('/settings', services);

@@ -1,6 +1,6 @@
 import { CHART_BUCKETS, NOTE_BUCKETS } from '@/services/library/bucketFormats';
 import { planAppend } from '@/services/storage/bucketList';
-import { type BucketFormat, getBucketKey, type Identified, serializeBucket } from '@/services/storage/buckets';
+import { type BucketFormat, getBucketKey, type StoredRecord, serializeBucket } from '@/services/storage/buckets';
 import type { ChartNote } from '@/types/chartNote';
 import type { ChartProfile } from '@/types/chartProfile';
 
@@ -95,7 +95,7 @@ export function generateNotes(profiles: ChartProfile[], seed = 1): ChartNote[] {
     );
 }
 
-function toBucketEntries(format: BucketFormat<Identified>, records: Identified[]): [string, string][] {
+function toBucketEntries(format: BucketFormat<StoredRecord>, records: StoredRecord[]): [string, string][] {
     return planAppend([], records, format.capacity).map((bucket) => [
         getBucketKey(format, bucket.index),
         serializeBucket(bucket),

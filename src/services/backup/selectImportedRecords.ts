@@ -3,10 +3,10 @@ import type { ChartProfile } from '@/types/chartProfile';
 import { estimateNoteBytes, LibraryFullError, MAX_CHART_COUNT, MAX_TOTAL_NOTE_BYTES } from '../library/limits';
 import { sumNoteBytes } from '../library/noteIndex';
 import { type BucketList, countRecords, hasUnreadableData } from '../storage/bucketList';
-import type { Identified } from '../storage/buckets';
+import type { StoredRecord } from '../storage/buckets';
 
 /** The `candidates` whose ids are neither stored nor used by an earlier candidate. */
-function selectNewRecords<Item extends Identified>(buckets: BucketList<Item>, candidates: Item[]): Item[] {
+function selectNewRecords<Item extends StoredRecord>(buckets: BucketList<Item>, candidates: Item[]): Item[] {
     const seenIds = new Set(buckets.flatMap((bucket) => [...bucket.records.keys()]));
     return candidates.filter(({ id }) => {
         const isNew = !seenIds.has(id);

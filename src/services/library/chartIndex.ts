@@ -8,9 +8,6 @@ import type { ChartProfile } from '@/types/chartProfile';
 import type { BucketList } from '../storage/bucketList';
 import type { Bucket } from '../storage/buckets';
 
-export const CHART_SORTS = ['recent', 'name', 'birth'] as const;
-export type ChartSort = (typeof CHART_SORTS)[number];
-
 export interface ChartEntry {
     profile: ChartProfile;
     dayPillar: Pillar;

@@ -1,6 +1,7 @@
 import type { ChartProfile } from '@/types/chartProfile';
+import type { ChartSort } from '@/types/settings';
 import type { BucketList } from '../storage/bucketList';
-import { type ChartEntry, type ChartSort, getChartIndex } from './chartIndex';
+import { type ChartEntry, getChartIndex } from './chartIndex';
 
 export interface ChartQuery {
     isMatch: (entry: ChartEntry) => boolean;

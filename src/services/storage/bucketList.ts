@@ -1,24 +1,24 @@
 // Pure operations on a list of buckets, newest first. Each `plan…` function returns only the buckets to write.
 
-import { type Bucket, createEmptyBucket, type Identified } from './buckets';
+import { type Bucket, createEmptyBucket, type StoredRecord } from './buckets';
 
-export type BucketList<Item extends Identified> = readonly Bucket<Item>[];
+export type BucketList<Item extends StoredRecord> = readonly Bucket<Item>[];
 
-export function findRecord<Item extends Identified>(buckets: BucketList<Item>, id: string): Item | undefined {
+export function findRecord<Item extends StoredRecord>(buckets: BucketList<Item>, id: string): Item | undefined {
     return buckets.find((bucket) => bucket.records.has(id))?.records.get(id);
 }
 
-export function countRecords(buckets: BucketList<Identified>): number {
+export function countRecords(buckets: BucketList<StoredRecord>): number {
     return buckets.reduce((count, bucket) => count + bucket.records.size, 0);
 }
 
 /** Oldest first. */
-export function listRecords<Item extends Identified>(buckets: BucketList<Item>): Item[] {
+export function listRecords<Item extends StoredRecord>(buckets: BucketList<Item>): Item[] {
     return [...buckets].reverse().flatMap((bucket) => [...bucket.records.values()]);
 }
 
 /** Fills the newest bucket, then opens new ones. Returns them oldest first. */
-export function planAppend<Item extends Identified>(
+export function planAppend<Item extends StoredRecord>(
     buckets: BucketList<Item>,
     newRecords: readonly Item[],
     capacity: number,
@@ -40,7 +40,7 @@ export function planAppend<Item extends Identified>(
 }
 
 /** Replaces the record with the same id where it is, or appends `record`. */
-export function planUpsert<Item extends Identified>(
+export function planUpsert<Item extends StoredRecord>(
     buckets: BucketList<Item>,
     record: Item,
     capacity: number,
@@ -51,13 +51,13 @@ export function planUpsert<Item extends Identified>(
         : planAppend(buckets, [record], capacity);
 }
 
-function omitRecords<Item extends Identified>(bucket: Bucket<Item>, ids: readonly string[]): Bucket<Item> {
+function omitRecords<Item extends StoredRecord>(bucket: Bucket<Item>, ids: readonly string[]): Bucket<Item> {
     const records = new Map(bucket.records);
     ids.forEach((id) => records.delete(id));
     return { ...bucket, records };
 }
 
-export function planRemoval<Item extends Identified>(
+export function planRemoval<Item extends StoredRecord>(
     buckets: BucketList<Item>,
     ids: readonly string[],
 ): Bucket<Item>[] {
@@ -70,7 +70,7 @@ export function planRemoval<Item extends Identified>(
  * Keeps the last updated of the records that share an id. An import creates such copies while the bucket of the
  * original cannot be read. A bucket that loses no record is returned by reference.
  */
-export function omitOutdatedCopies<Item extends Identified>(buckets: BucketList<Item>): Bucket<Item>[] {
+export function omitOutdatedCopies<Item extends StoredRecord>(buckets: BucketList<Item>): Bucket<Item>[] {
     const latestById = new Map<string, Item>();
     for (const record of listRecords(buckets)) {
         const latest = latestById.get(record.id);
@@ -84,6 +84,6 @@ export function omitOutdatedCopies<Item extends Identified>(buckets: BucketList<
     });
 }
 
-export function hasUnreadableData(bucket: Bucket<Identified>): boolean {
+export function hasUnreadableData(bucket: Bucket<StoredRecord>): boolean {
     return !bucket.isReadable || bucket.unreadableRecords.length > 0;
 }

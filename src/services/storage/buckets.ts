@@ -6,13 +6,13 @@ const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), records: z.array(z.unknown()) });
 
-export interface Identified {
+export interface StoredRecord {
     id: string;
     /** ISO 8601. */
     updatedAt: string;
 }
 
-export interface BucketFormat<Item extends Identified> {
+export interface BucketFormat<Item extends StoredRecord> {
     keyPrefix: string;
     /** Records per bucket. Android cannot read a row of more than about 2 MB. */
     capacity: number;
@@ -20,7 +20,7 @@ export interface BucketFormat<Item extends Identified> {
 }
 
 /** The content of one storage key. Immutable: a change makes a new bucket. */
-export interface Bucket<Item extends Identified> {
+export interface Bucket<Item extends StoredRecord> {
     index: number;
     /** False when the read failed or the value is not in this format. Such a bucket is never written. */
     isReadable: boolean;
@@ -30,16 +30,19 @@ export interface Bucket<Item extends Identified> {
     unreadableRecords: readonly unknown[];
 }
 
-export function createEmptyBucket<Item extends Identified>(index: number): Bucket<Item> {
+export function createEmptyBucket<Item extends StoredRecord>(index: number): Bucket<Item> {
     return { index, isReadable: true, records: new Map(), unreadableRecords: [] };
 }
 
-export function getBucketKey(format: BucketFormat<Identified>, index: number): string {
+export function getBucketKey(format: BucketFormat<StoredRecord>, index: number): string {
     return `${format.keyPrefix}${index}`;
 }
 
 /** Newest first. */
-export async function listBucketIndexes(storage: KeyValueStorage, format: BucketFormat<Identified>): Promise<number[]> {
+export async function listBucketIndexes(
+    storage: KeyValueStorage,
+    format: BucketFormat<StoredRecord>,
+): Promise<number[]> {
     const keys = await storage.getAllKeys();
     return keys
         .filter((key) => key.startsWith(format.keyPrefix))
@@ -49,7 +52,7 @@ export async function listBucketIndexes(storage: KeyValueStorage, format: Bucket
 }
 
 /** Never rejects. */
-export async function readBucket<Item extends Identified>(
+export async function readBucket<Item extends StoredRecord>(
     storage: KeyValueStorage,
     format: BucketFormat<Item>,
     index: number,
@@ -73,7 +76,7 @@ export async function readBucket<Item extends Identified>(
     return { index, isReadable: true, records, unreadableRecords };
 }
 
-export function serializeBucket(bucket: Bucket<Identified>): string {
+export function serializeBucket(bucket: Bucket<StoredRecord>): string {
     return JSON.stringify({
         version: FORMAT_VERSION,
         records: [...bucket.records.values(), ...bucket.unreadableRecords],
@@ -82,8 +85,8 @@ export function serializeBucket(bucket: Bucket<Identified>): string {
 
 export function writeBucket(
     storage: KeyValueStorage,
-    format: BucketFormat<Identified>,
-    bucket: Bucket<Identified>,
+    format: BucketFormat<StoredRecord>,
+    bucket: Bucket<StoredRecord>,
 ): Promise<void> {
     const key = getBucketKey(format, bucket.index);
     const isEmpty = bucket.records.size === 0 && bucket.unreadableRecords.length === 0;

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createId, createNote, createProfile, generateProfiles } from '../../support/sampleCharts';
 import { createServicesWithCharts } from '../support/createServicesWithCharts';
 import { renderApp } from '../support/renderApp';
@@ -36,6 +36,19 @@ describe('Chart List', () => {
         await renderApp('/', services);
 
         expect(screen.getByText('Example A')).toBeOnTheScreen();
+    });
+
+    test('the chosen sort survives a restart', async () => {
+        const newerProfile = createProfile({ id: createId(2), name: 'Example B' });
+        const services = await renderApp('/', createServicesWithCharts([profile, newerProfile]));
+        fireEvent.press(screen.getByLabelText('Sort'));
+        fireEvent.press(screen.getByText('Name'));
+        await waitFor(() => expect(services.storage.items.has('settings')).toBe(true));
+        screen.unmount();
+
+        await renderApp('/', services);
+
+        expect(screen.getAllByText(/^Example/)[0]).toHaveTextContent('Example A');
     });
 
     test('a failed read can be retried', async () => {

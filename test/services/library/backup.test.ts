@@ -134,17 +134,12 @@ test.each(['한', '😀', '"\n\\'])('the size estimate bounds an exported note o
     expect(measureFile(notes) - measureFile([])).toBeLessThan(estimateNoteBytes(notes));
 });
 
-describe('a library at its limits', () => {
+describe('a library at the chart limit', () => {
     const profiles = generateProfiles(MAX_CHART_COUNT);
-    const longNote = createNote({ chartId: profiles[0].id, text: 'a'.repeat(NOTE_LENGTH.max) });
     let library;
 
     beforeAll(async () => {
-        const noteCount = Math.floor(MAX_TOTAL_NOTE_BYTES / estimateNoteBytes([longNote]));
-        library = await openSeededLibrary(
-            profiles,
-            Array.from({ length: noteCount }, (_, index) => ({ ...longNote, id: createId(100 + index) })),
-        );
+        library = await openSeededLibrary(profiles);
     });
 
     test('refuses to save another chart', async () => {
@@ -155,19 +150,30 @@ describe('a library at its limits', () => {
         await expect(library.importText(createFileText([createProfile()]))).rejects.toMatchObject({ limit: 'charts' });
     });
 
-    test('refuses to save another note', async () => {
-        await expect(library.dispatch(saveNote(longNote))).rejects.toMatchObject({ limit: 'notes' });
-    });
-
-    test('refuses to import another note', async () => {
-        await expect(library.importText(createFileText([profiles[0]], [longNote]))).rejects.toMatchObject({
-            limit: 'notes',
-        });
-    });
-
     test('still saves an edit', async () => {
         await library.dispatch(saveChart({ ...profiles[0], name: 'Edited' }));
 
         expect(library.listProfiles()[0].name).toBe('Edited');
+    });
+});
+
+describe('a library at the note limit', () => {
+    const longNote = createNote({ text: 'a'.repeat(NOTE_LENGTH.max) });
+    let library;
+
+    beforeAll(async () => {
+        const noteCount = Math.floor(MAX_TOTAL_NOTE_BYTES / estimateNoteBytes([longNote]));
+        const notes = Array.from({ length: noteCount }, (_, index) => ({ ...longNote, id: createId(100 + index) }));
+        library = await openSeededLibrary([createProfile()], notes);
+    });
+
+    test('refuses to save another note', async () => {
+        await expect(library.dispatch(saveNote(longNote))).rejects.toMatchObject({ limit: 'notes' });
+    });
+
+    test('refuses to import a chart with a note', async () => {
+        const text = createFileText([createProfile({ id: createId(2) })], [{ ...longNote, chartId: createId(2) }]);
+
+        await expect(library.importText(text)).rejects.toMatchObject({ limit: 'notes' });
     });
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import TopBar from '@/components/ui/TopBar/TopBar';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useChartFilter } from '@/hooks/useChartFilter';
-import type { ChartSort } from '@/services/library/chartIndex';
+import { useSetting } from '@/hooks/useSettings';
 import { countRecords } from '@/services/storage/bucketList';
 import ChartList from '../ChartList/ChartList';
 import FilterPills from '../FilterPills/FilterPills';
@@ -17,7 +17,7 @@ export default function ChartBrowser() {
         charts.status === 'loaded' ? countRecords(charts.buckets) : null,
     );
     const [query, setQuery] = useState('');
-    const [sort, setSort] = useState<ChartSort>('recent');
+    const sort = useSetting('chartSort');
     const { groups, hasFavourites, filter, setFilter, isIncluded } = useChartFilter();
     const criteria = useMemo(() => ({ query, sort, isIncluded }), [query, sort, isIncluded]);
 
@@ -27,7 +27,7 @@ export default function ChartBrowser() {
                 title={t('common:tabs.charts')}
                 search={{ query, onChangeQuery: setQuery, placeholder: t('searchPlaceholder') }}
             >
-                <SortButton sort={sort} onChange={setSort} />
+                <SortButton />
             </TopBar>
             <UnreadableDataBanner />
             <FilterPills

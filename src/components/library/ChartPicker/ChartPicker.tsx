@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import SearchField from '@/components/ui/SearchField/SearchField';
 import Touchable from '@/components/ui/Touchable/Touchable';
 import type { ChartCriteria } from '@/hooks/useChartResults';
+import { useSetting } from '@/hooks/useSettings';
 import type { ChartProfile } from '@/types/chartProfile';
 import ChartResultList from '../ChartResultList/ChartResultList';
 import ChartSummary from '../ChartSummary/ChartSummary';
@@ -17,10 +18,11 @@ interface ChartPickerProps {
 /** A searchable list of the saved charts, which fills a `Screen` or a full-height `Sheet`. */
 export default function ChartPicker({ excludedId, onSelect }: ChartPickerProps) {
     const { t } = useTranslation('library');
+    const sort = useSetting('chartSort');
     const [query, setQuery] = useState('');
     const criteria = useMemo<ChartCriteria>(
-        () => ({ query, sort: 'recent', isIncluded: ({ id }) => id !== excludedId }),
-        [query, excludedId],
+        () => ({ query, sort, isIncluded: ({ id }) => id !== excludedId }),
+        [query, sort, excludedId],
     );
 
     return (

@@ -5,15 +5,13 @@ import RadioList from '@/components/ui/RadioList/RadioList';
 import RoundButton from '@/components/ui/RoundButton/RoundButton';
 import Sheet from '@/components/ui/Sheet/Sheet';
 import SheetBody from '@/components/ui/SheetBody/SheetBody';
-import { CHART_SORTS, type ChartSort } from '@/services/library/chartIndex';
+import { useSaveSettings, useSetting } from '@/hooks/useSettings';
+import { CHART_SORTS, type ChartSort } from '@/types/settings';
 
-interface SortButtonProps {
-    sort: ChartSort;
-    onChange: (sort: ChartSort) => void;
-}
-
-export default function SortButton({ sort, onChange }: SortButtonProps) {
+export default function SortButton() {
     const { t } = useTranslation('library');
+    const sort = useSetting('chartSort');
+    const saveSettings = useSaveSettings();
     const [isOpen, setIsOpen] = useState(false);
 
     function handleOpen() {
@@ -21,8 +19,8 @@ export default function SortButton({ sort, onChange }: SortButtonProps) {
         setIsOpen(true);
     }
 
-    function handleChange(nextSort: ChartSort) {
-        onChange(nextSort);
+    function handleChange(chartSort: ChartSort) {
+        saveSettings({ chartSort });
         setIsOpen(false);
     }
 
