@@ -5,8 +5,18 @@ import { createSearchText, rankMatch, type SearchText } from './searchText';
 
 /** Larger than any rank of `rankMatch`, so that a match in a name precedes every match in a region. */
 const REGION_RANK_OFFSET = 100;
-/** The list names 서울특별시 as 서울, and 수원시 as 수원. */
-const CITY_SUFFIX_PATTERN = /(\S{2})(특별자치|특별|광역)?시\s*$/;
+/** A match of the whole query precedes every match of its separate words. */
+const WORD_RANK_OFFSET = 2 * REGION_RANK_OFFSET;
+/** The official names of three provinces, and the names that the list uses. */
+const LISTED_PROVINCE_NAMES: Record<string, string> = {
+    강원특별자치도: '강원도',
+    전북특별자치도: '전라북도',
+    제주특별자치도: '제주',
+    제주도: '제주',
+};
+const OFFICIAL_PROVINCE_PATTERN = new RegExp(Object.keys(LISTED_PROVINCE_NAMES).join('|'));
+/** The list names 서울특별시 as 서울, 수원시 as 수원 and 울릉군 as 울릉. */
+const CITY_SUFFIX_PATTERN = /(\S{2})(특별자치시|특별시|광역시|직할시|시|군)(?=\s|$)/;
 
 export interface TimeZoneOption {
     timeZone: string;
@@ -43,9 +53,7 @@ function getPlaceIndex(): IndexEntry<Place>[] {
         return {
             item: place,
             names: [name.en, name.ko, abbreviateWords(name.en), abbreviateProvince(name.ko)].map(createPlaceText),
-            regions: [`${name.en} ${region.en}`, `${region.ko} ${name.ko}`, abbreviateProvince(region.ko)].map(
-                createPlaceText,
-            ),
+            regions: [region.en, region.ko, abbreviateProvince(region.ko)].map(createPlaceText),
         };
     });
     return placeIndex;
@@ -65,15 +73,26 @@ function getTimeZoneIndex(): IndexEntry<TimeZoneOption>[] {
     return timeZoneIndex;
 }
 
+function rankEntry({ names, regions }: IndexEntry<unknown>, query: SearchText): number {
+    const getBestRank = (texts: SearchText[]) => Math.min(...texts.map((text) => rankMatch(text, query) ?? Infinity));
+    return Math.min(getBestRank(names), getBestRank(regions) + REGION_RANK_OFFSET);
+}
+
+/** Matches `query` as a whole, or else word by word, as in "Paris, France" and "경북 포항". */
 function searchIndex<Item>(index: IndexEntry<Item>[], query: string): Item[] {
-    const queryText = createPlaceText(query.replace(CITY_SUFFIX_PATTERN, '$1'));
-    const getBestRank = (texts: SearchText[]) =>
-        Math.min(...texts.map((text) => rankMatch(text, queryText) ?? Infinity));
+    const listedQuery = query
+        .normalize('NFC')
+        .replace(OFFICIAL_PROVINCE_PATTERN, (name) => LISTED_PROVINCE_NAMES[name])
+        .replace(CITY_SUFFIX_PATTERN, '$1');
+    const phrase = createPlaceText(listedQuery);
+    const words = phrase.words.trim().split(' ').map(createPlaceText);
+    const rankByWords = (entry: IndexEntry<Item>) =>
+        words.reduce((sum, word) => sum + rankEntry(entry, word), WORD_RANK_OFFSET);
     return index
-        .map(({ item, names, regions }, position) => ({
-            item,
+        .map((entry, position) => ({
+            item: entry.item,
             position,
-            rank: Math.min(getBestRank(names), getBestRank(regions) + REGION_RANK_OFFSET),
+            rank: Math.min(rankEntry(entry, phrase), rankByWords(entry)),
         }))
         .filter(({ rank }) => rank < Infinity)
         .sort((first, second) => first.rank - second.rank || first.position - second.position)

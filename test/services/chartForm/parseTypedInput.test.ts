@@ -17,9 +17,22 @@ describe('parseTypedDate', () => {
         '1990년 5월 15일'.normalize('NFD'),
         '１９９０．０５．１５',
         '1990–05–15',
+        'May 15, 1990',
+        '15 May 1990',
+        '15th of May, 1990',
+        '15-MAY-1990',
+        '1990 May 15',
         ' \u200E1990-05-15\u00A0\n',
     ])('parses %j', (text) => {
         expect(parseTypedDate(text)).toEqual({ value: '1990-05-15' });
+    });
+
+    test.each([
+        ['Sept. 3, 2001', '2001-09-03'],
+        ['August 1st 2001', '2001-08-01'],
+        ['12 Jan 2001', '2001-01-12'],
+    ])('parses %j as %s', (text, value) => {
+        expect(parseTypedDate(text)).toEqual({ value });
     });
 
     test('accepts a day that exists only in the lunar calendar', () => {
@@ -40,7 +53,9 @@ describe('parseTypedDate', () => {
         ['1990-05', 'malformedDate'],
         ['199005151', 'malformedDate'],
         ['1990-05-15 14:30', 'malformedDate'],
-        ['May 15, 1990', 'malformedDate'],
+        ['15 May 90', 'twoDigitYear'],
+        ['May 1990', 'malformedDate'],
+        ['15 Ma 1990', 'malformedDate'],
     ])('rejects %j as %s', (text, error) => {
         expect(parseTypedDate(text)).toEqual({ error });
     });

@@ -20,7 +20,8 @@ export default function BirthplaceCard() {
     const language = useLanguage();
     const { control, clearErrors, setValue } = useFormContext<ChartFormValues>();
     const { field: trueSolarField } = useController({ control, name: 'trueSolar' });
-    const [placeId, timeZone] = useWatch({ control, name: ['placeId', 'timeZone'] });
+    const [placeId, timeZone, calendarType] = useWatch({ control, name: ['placeId', 'timeZone', 'calendarType'] });
+    const isBirthAbroad = timeZone !== null && isAbroad(timeZone);
     const selectedPlace = findPlaceById(placeId);
     const customOption: SelectOption = { id: 'custom', title: t('place.custom'), icon: 'locate-outline' };
 
@@ -55,8 +56,9 @@ export default function BirthplaceCard() {
                 onSelect={handleSelect}
             />
             {!selectedPlace && <CustomPlaceFields />}
-            {timeZone !== null && isAbroad(timeZone) && (
-                <FormNote termKey="time.birthAbroad" message={t('place.abroad')} />
+            {isBirthAbroad && <FormNote termKey="time.birthAbroad" message={t('place.abroad')} />}
+            {isBirthAbroad && calendarType !== 'solar' && (
+                <FormNote termKey="time.lunarCalendar" message={t('place.lunarAbroad')} />
             )}
             <SwitchRow
                 title={t('settings:trueSolar.label')}

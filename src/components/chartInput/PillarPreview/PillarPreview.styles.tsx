@@ -4,7 +4,16 @@ import { Colors, Radii, Spacing } from '@/Theme';
 export const TILE_SIZE = 28;
 
 export const styles = StyleSheet.create({
-    row: { flexDirection: 'row', paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.gutter },
+    // One height with and without pillars, so that the form does not move while the user types.
+    row: {
+        minHeight: 50,
+        flexDirection: 'row',
+        alignItems: 'center',
+        marginHorizontal: Spacing.gutter,
+        marginBottom: Spacing.gutter,
+    },
+    placeholder: { paddingHorizontal: Spacing.gutter, borderRadius: Radii.card, backgroundColor: Colors.bar },
+    placeholderText: { flex: 1, textAlign: 'center' },
     column: { flex: 1, alignItems: 'center', gap: Spacing.tight, borderRadius: Radii.input },
     emptySlot: {
         width: 2 * TILE_SIZE + Spacing.tight,

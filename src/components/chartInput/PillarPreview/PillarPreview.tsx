@@ -17,11 +17,22 @@ export default function PillarPreview() {
     const language = useLanguage();
     const preview = useBirthPreview();
 
+    // Empty slots under "Hour" and "Day" would look like fields to fill in.
+    if (!preview) {
+        return (
+            <View style={[styles.row, styles.placeholder]}>
+                <AppText tone="secondary" isDense style={styles.placeholderText}>
+                    {t('preview.empty')}
+                </AppText>
+            </View>
+        );
+    }
+
     return (
-        <View role="group" aria-label={t('preview')} style={styles.row}>
+        <View role="group" aria-label={t('preview.label')} style={styles.row}>
             {PILLAR_COLUMN_ORDER.map((position) => {
-                const concept = createPillarConcept(position, preview?.birth);
-                const pillar = preview?.pillars[position];
+                const concept = createPillarConcept(position, preview.birth);
+                const pillar = preview.pillars[position];
                 const reading = pillar ? formatPillarReading(pillar, language) : UNKNOWN_VALUE;
                 return (
                     <TermButton
