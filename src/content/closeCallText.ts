@@ -44,14 +44,15 @@ export function describeCloseCall(call: CloseCall, birth: Birth, wording: Wordin
             };
         case 'jeol':
         case 'jeolOnDate': {
-            const { id, localDateTime } = call.jeol;
+            const { id, localDateTime, birthClockDateTime } = call.jeol;
+            const dateTime = call.cause === 'jeol' ? (birthClockDateTime ?? localDateTime) : localDateTime;
             const term = getTermTitle(`solarTerm.${id}`, wording.language);
-            const time = formatTimeWithSeconds(localDateTime);
+            const time = formatTimeWithSeconds(dateTime);
             return {
                 concept: { key: `solarTerm.${id}`, subject: { type: 'pillar', birth, position: 'month' } },
                 explanation:
                     call.cause === 'jeol'
-                        ? t('closeCall.jeol', { term, distance, dateTime: formatTermTime(call.jeol) })
+                        ? t('closeCall.jeol', { term, distance, dateTime: formatTermTime(dateTime) })
                         : t('closeCall.jeolOnDate', { term, time }),
                 conditions: describeSides(time, call.distanceMs, t),
             };

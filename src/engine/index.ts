@@ -11,6 +11,7 @@ export * from './analysis';
 export { type BirthPillars, computePillars } from './birth/computePillars';
 export { computeChart, type ComputedChart } from './birth/computeChart';
 export { type BirthEvidence, type DayEvidence, explainBirth, type LuckEvidence } from './birth/explainBirth';
+export type { BirthJeol } from './birth/birthJeol';
 export type { ClockChange, ClockEvidence } from './birth/clockEvidence';
 export { type CloseCall, findCloseCalls } from './birth/closeCalls';
 

@@ -75,6 +75,13 @@ test.each([
         'after Start of Spring, 2024-02-04 17:27',
         [expect.stringContaining('From 17:27'), expect.stringContaining('Before 17:27')],
     ],
+    // 청명 fell at the first 02:33, an hour that the clocks then repeated.
+    [
+        'jeol',
+        { birthDate: '2009-04-05', birthTime: '02:03', timeZone: 'Australia/Sydney', secondOccurrence: true },
+        '2009-04-05 01:33',
+        [expect.stringContaining('From 01:33'), expect.stringContaining('Before 01:33')],
+    ],
 ])('a %s close call at %j names its cause and both conditions', (cause, overrides, explanation, conditions) => {
     const profile = createProfile(overrides);
     const call = findCloseCalls(profile).find((candidate) => candidate.cause === cause);

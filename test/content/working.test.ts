@@ -163,6 +163,21 @@ describe('a pillar', () => {
         );
     });
 
+    test('of a birth seconds before 입춘 shows that 입춘', () => {
+        expect(listPillarLines('year', { birthDate: '2024-02-04', birthTime: '17:27' })).toContainEqual(
+            expect.stringContaining('Start of Spring: 2024-02-04 17:27:0'),
+        );
+    });
+
+    test('east of the 180th meridian shows a subtraction that gives its correction', () => {
+        expect(listPillarLines('hour', { timeZone: 'Pacific/Fiji', longitude: -179, trueSolar: true })).toEqual(
+            expect.arrayContaining([
+                'Longitude: +4 min',
+                expect.stringContaining('(−179°) − clock’s meridian (−180°)'),
+            ]),
+        );
+    });
+
     test('takes its month stem from the year stem', () => {
         expect(listPillarLines('month')).toContain('庚 (Year stem) | 戊寅 (First month) | 辛巳 (Month pillar)');
     });
@@ -208,6 +223,15 @@ test('the start age is the time to the jeol divided by three', () => {
             'Days ÷ 3: 21.71 ÷ 3 ≈ 7.23',
             'Start age: 7',
         ]),
+    );
+});
+
+test('the start age converts a jeol from before a clock change to the clock of the birth', () => {
+    // 입하 fell at 16:01 on 1988-05-05, and daylight saving began on 05-08.
+    const birth = createProfile({ birthDate: '1988-05-15', gender: 'female' });
+
+    expect(listLines({ type: 'majorLuck', birth })).toContainEqual(
+        expect.stringContaining('in force at the birth, this is 1988-05-05 17:01'),
     );
 });
 

@@ -1,4 +1,4 @@
-import { type Birth, type BirthEvidence, type ClockEvidence, explainBirth, type SolarTermEvent } from '@/engine';
+import { type Birth, type BirthEvidence, type BirthJeol, type ClockEvidence, explainBirth } from '@/engine';
 import type { CalculationStep, WorkingBlock } from '@/types/working';
 import { formatDate, formatDateTime, formatTime } from '../dateFormat';
 import { getTermTitle } from '../glossary';
@@ -28,8 +28,16 @@ export function createBirthStep(birth: Birth, { solarDate, clock }: BirthEvidenc
     };
 }
 
-export function createTermStep(term: SolarTermEvent, detail: string, { language }: Wording): CalculationStep {
-    return { label: getTermTitle(`solarTerm.${term.id}`, language), value: formatTermTime(term), detail };
+export function createTermStep(jeol: BirthJeol, detail: string, { t, language }: Wording): CalculationStep {
+    const details = [detail];
+    if (jeol.birthClockDateTime) {
+        details.push(t('clock.onBirthClock', { dateTime: formatTermTime(jeol.birthClockDateTime) }));
+    }
+    return {
+        label: getTermTitle(`solarTerm.${jeol.id}`, language),
+        value: formatTermTime(jeol.localDateTime),
+        detail: details.join(' '),
+    };
 }
 
 /** Says which time of birth is compared with a solar term. */

@@ -53,12 +53,13 @@ function createStemBlocks(
 
 function buildYearWorking({ birth, evidence, pillars }: ExplainedBirth, wording: Wording): WorkingBlock[] {
     const { t, script } = wording;
-    const { sajuYear, jeol } = evidence.year;
+    const { sajuYear, jeol, nextJeol } = evidence.year;
     const calendarYear = evidence.solarDate.year;
     const elapsedYears = getSexagenaryIndex(pillars.year);
     const steps = [
         createTermStep(jeol, t('year.start'), wording),
         createBirthStep(birth, evidence, wording),
+        createTermStep(nextJeol, t('year.end'), wording),
         {
             label: t('year.sajuYear'),
             value: String(sajuYear),

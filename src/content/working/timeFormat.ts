@@ -1,6 +1,6 @@
 import { millisecondsInSecond, secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
-import type { SolarTermEvent } from '@/engine';
-import { formatDateTime } from '../dateFormat';
+import type { CivilDateTime } from '@/engine';
+import { formatDate, formatTimeWithSeconds } from '../dateFormat';
 import type { Wording } from './wording';
 
 function splitDuration(durationMs: number) {
@@ -38,6 +38,6 @@ export function formatUtcOffset(offsetMs: number): string {
 }
 
 /** With seconds, because a birth can fall in the same minute as a term. */
-export function formatTermTime({ localDateTime }: SolarTermEvent): string {
-    return `${formatDateTime(localDateTime)}:${String(localDateTime.second).padStart(2, '0')}`;
+export function formatTermTime(dateTime: CivilDateTime): string {
+    return `${formatDate(dateTime)} ${formatTimeWithSeconds(dateTime)}`;
 }

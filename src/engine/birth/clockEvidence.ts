@@ -22,7 +22,7 @@ export interface ClockEvidence extends ClockOffset {
     /** The clock less daylight saving. */
     standardDateTime: CivilDateTime;
     longitude: number;
-    /** The meridian of the standard time in force, in degrees east from −180 to 180. */
+    /** The meridian of the standard time in force, in degrees east and within 180° of `longitude`. */
     meridian: number;
     /** (longitude − meridian) × 4 minutes; part of `correctedDateTime` only when `trueSolar` is on. */
     longitudeCorrectionMs: number;
@@ -60,7 +60,7 @@ export function explainClock(birth: Birth, resolved: ResolvedBirth): ClockEviden
         clockDateTime: toCivilDateTime(wallTime),
         standardDateTime: toCivilDateTime(wallTime - period.daylightSavingMs),
         longitude: birth.longitude,
-        meridian: meridian > 180 ? meridian - 360 : meridian,
+        meridian: meridian + 360 * Math.round((birth.longitude - meridian) / 360),
         longitudeCorrectionMs: getLongitudeCorrection(birth.longitude, period.standardOffsetMs),
         trueSolar: birth.trueSolar,
         correctedDateTime: toCivilDateTime(correctedTime),

@@ -3,7 +3,6 @@ import { getFourPillars, getThreePillars, RAT_HOUR_START } from '../calendar/pil
 import { getJeolOrdinal } from '../calendar/solarTerms';
 import { floorMod } from '../sexagenary';
 import { getLongitudeCorrection } from '../time/correction';
-import { getTermEvent, type SolarTermEvent } from '../time/termEvent';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 import { type CivilDateTime, toCivilDateTime } from '../time/wallClock';
 import {
@@ -14,6 +13,7 @@ import {
     RAT_HOUR_RULES,
     type RatHourRule,
 } from '../types';
+import { type BirthJeol, getBirthJeol } from './birthJeol';
 import { resolveBirth, type ResolvedBirth } from './resolveBirth';
 
 const HOUR_BOUNDARY_MARGIN_MS = 10 * MS_PER_MINUTE;
@@ -23,9 +23,9 @@ type Cause =
     /** Within 10 minutes of `boundary`, a corrected time: an odd hour, or midnight where the day changes then. */
     | { cause: 'hourBoundary'; boundary: CivilDateTime }
     /** Within an hour of `jeol`. */
-    | { cause: 'jeol'; jeol: SolarTermEvent }
+    | { cause: 'jeol'; jeol: BirthJeol }
     /** The hour is unknown and `jeol` falls on the date; the distance is measured from noon. */
-    | { cause: 'jeolOnDate'; jeol: SolarTermEvent }
+    | { cause: 'jeolOnDate'; jeol: BirthJeol }
     /** The alternative uses this `trueSolar`; the distance is how far it would move the corrected time. */
     | { cause: 'trueSolar'; trueSolar: boolean }
     /** The alternative uses this `ratHourRule`; the boundary is 23:00 corrected. */
@@ -43,7 +43,7 @@ export type CloseCall = Candidate & { changedPositions: PillarPosition[] };
 function listJeolCandidates(birth: Birth, resolved: ResolvedBirth): Candidate[] {
     const { monthOrdinal, correctedTime, epochDay } = resolved;
     return [monthOrdinal - 1, monthOrdinal + 1].flatMap((otherOrdinal): Candidate[] => {
-        const jeol = getTermEvent(getJeolOrdinal(Math.max(monthOrdinal, otherOrdinal)), birth.timeZone);
+        const jeol = getBirthJeol(getJeolOrdinal(Math.max(monthOrdinal, otherOrdinal)), birth, resolved);
         const distanceMs = resolved.instant - jeol.instant;
         if (correctedTime === null) {
             const { year, month, day } = jeol.localDateTime;

@@ -4,9 +4,9 @@ import { getDayIndex, RAT_HOUR_START, toJulianDayNumber } from '../calendar/pill
 import { getJeolOrdinal, getSajuYear } from '../calendar/solarTerms';
 import { getExactStartAge, getStartAge, isYangYear, type LuckDirection } from '../luck/majorLuck';
 import { getSexagenaryIndex, type Stem } from '../sexagenary';
-import { getTermEvent, type SolarTermEvent } from '../time/termEvent';
 import { MS_PER_DAY } from '../time/units';
 import type { Birth, Gender, RatHourRule } from '../types';
+import { type BirthJeol, getBirthJeol } from './birthJeol';
 import { type ClockEvidence, explainClock } from './clockEvidence';
 import { resolveBirth, type ResolvedBirth } from './resolveBirth';
 
@@ -29,7 +29,7 @@ export interface LuckEvidence {
     isYangYear: boolean;
     direction: LuckDirection;
     /** The next jeol when forward, the previous one when backward. */
-    jeol: SolarTermEvent;
+    jeol: BirthJeol;
     /** The time between the birth and `jeol`; never negative. */
     durationMs: number;
     /** The duration in days ÷ 3. */
@@ -44,10 +44,10 @@ export interface BirthEvidence {
     lunarDate: LunarDate;
     /** `null` when the hour is unknown: year, month and start age then use local noon. */
     clock: ClockEvidence | null;
-    /** `jeol` is the 입춘 that started `sajuYear`. */
-    year: { sajuYear: number; jeol: SolarTermEvent };
+    /** `jeol` is the 입춘 that started `sajuYear`, and `nextJeol` the one that ended it. */
+    year: { sajuYear: number; jeol: BirthJeol; nextJeol: BirthJeol };
     /** The birth lies between `jeol` and `nextJeol`. */
-    month: { jeol: SolarTermEvent; nextJeol: SolarTermEvent };
+    month: { jeol: BirthJeol; nextJeol: BirthJeol };
     day: DayEvidence;
     /** The chart's rule if the corrected time is 23:00–23:59, otherwise `null`. */
     appliedRatHourRule: RatHourRule | null;
@@ -71,7 +71,7 @@ function explainLuck(birth: Birth, resolved: ResolvedBirth): LuckEvidence {
         yearStem: resolved.pillars.year.stem,
         isYangYear: isYangYear(resolved.pillars.year),
         direction: resolved.direction,
-        jeol: getTermEvent(resolved.luckJeolOrdinal, birth.timeZone),
+        jeol: getBirthJeol(resolved.luckJeolOrdinal, birth, resolved),
         durationMs: resolved.luckDurationMs,
         exactStartAge: getExactStartAge(resolved.luckDurationMs),
         startAge: getStartAge(resolved.luckDurationMs),
@@ -84,12 +84,12 @@ export function explainBirth(birth: Birth): BirthEvidence {
     const solarDate = fromEpochDay(resolved.epochDay);
     const sajuYear = getSajuYear(resolved.monthOrdinal);
     const clock = explainClock(birth, resolved);
-    const getJeol = (monthOrdinal: number) => getTermEvent(getJeolOrdinal(monthOrdinal), birth.timeZone);
+    const getJeol = (monthOrdinal: number) => getBirthJeol(getJeolOrdinal(monthOrdinal), birth, resolved);
     return {
         solarDate,
         lunarDate: toLunar(solarDate.year, solarDate.month, solarDate.day),
         clock,
-        year: { sajuYear, jeol: getJeol(12 * sajuYear) },
+        year: { sajuYear, jeol: getJeol(12 * sajuYear), nextJeol: getJeol(12 * (sajuYear + 1)) },
         month: { jeol: getJeol(resolved.monthOrdinal), nextJeol: getJeol(resolved.monthOrdinal + 1) },
         day: explainDay(resolved),
         appliedRatHourRule: clock?.correctedDateTime.hour === RAT_HOUR_START ? birth.ratHourRule : null,
