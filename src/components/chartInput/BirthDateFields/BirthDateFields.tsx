@@ -7,7 +7,7 @@ import { useBirthPreview } from '@/hooks/useBirthPreview';
 import type { ChartFormValues } from '@/services/chartForm/chartFormValues';
 import { parseTypedDate } from '@/services/chartForm/parseTypedDate';
 import NumericField from '../NumericField/NumericField';
-import PickerButton from '../PickerButton/PickerButton';
+import PickerButton from '@/components/ui/PickerButton/PickerButton';
 
 /** The calendar conversion must not wait for a valid time and place. */
 const DATE_ONLY = { isHourUnknown: true, longitude: '0', timeZone: DEFAULT_TIME_ZONE };

@@ -7,7 +7,7 @@ import type { ChartFormValues } from '@/services/chartForm/chartFormValues';
 import { parseTypedTime } from '@/services/chartForm/parseTypedTime';
 import ClockChangeField from '../ClockChangeField/ClockChangeField';
 import NumericField from '../NumericField/NumericField';
-import PickerButton from '../PickerButton/PickerButton';
+import PickerButton from '@/components/ui/PickerButton/PickerButton';
 
 export default function BirthTimeFields() {
     const { t } = useTranslation('chartInput');

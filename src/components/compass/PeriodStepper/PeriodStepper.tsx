@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import PickerButton from '@/components/chartInput/PickerButton/PickerButton';
+import PickerButton from '@/components/ui/PickerButton/PickerButton';
 import TermTile from '@/components/terms/TermTile/TermTile';
 import AppText from '@/components/ui/AppText/AppText';
 import Card from '@/components/ui/Card/Card';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { getPolarPoint, ORIGIN } from '@/components/drawing/geometry';
-import RowButton from '@/components/library/RowButton/RowButton';
+import RowButton from '@/components/ui/RowButton/RowButton';
 import { getTermTitle } from '@/content/glossary';
 import { getDirectionCharacter } from '@/content/mountains';
 import { type Mountain, MOUNTAINS } from '@/engine';

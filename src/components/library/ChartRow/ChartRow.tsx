@@ -9,7 +9,7 @@ import type { ChartResult } from '@/hooks/useChartResults';
 import { Colors, Sizes } from '@/Theme';
 import type { ChartProfile } from '@/types/chartProfile';
 import ChartSummary from '../ChartSummary/ChartSummary';
-import RowButton from '../RowButton/RowButton';
+import RowButton from '@/components/ui/RowButton/RowButton';
 import { styles } from './ChartRow.styles';
 
 const SWIPE_ACTIONS = [

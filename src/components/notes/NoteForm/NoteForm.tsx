@@ -2,7 +2,7 @@ import { countCharacters } from '@contract/text';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KEYBOARD_TYPE } from '@/components/chartInput/NumericField/NumericField';
-import PickerButton from '@/components/chartInput/PickerButton/PickerButton';
+import PickerButton from '@/components/ui/PickerButton/PickerButton';
 import Banner from '@/components/ui/Banner/Banner';
 import ConfirmDialog from '@/components/ui/ConfirmDialog/ConfirmDialog';
 import FormBody from '@/components/ui/FormBody/FormBody';

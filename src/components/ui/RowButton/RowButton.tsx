@@ -6,7 +6,7 @@ interface RowButtonProps extends RectButtonProps {
     label?: string;
 }
 
-/** A button inside a swipeable row. Unlike a `Pressable`, it is cancelled by the swipe gesture. */
+/** A button inside a view that is swiped or dragged. Unlike a `Pressable`, it is cancelled by that gesture. */
 export default function RowButton({ label, ...buttonProps }: RowButtonProps) {
     // The native button receives its props unmapped, so `aria-label` would not reach the platform.
     return (

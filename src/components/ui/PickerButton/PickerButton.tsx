@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import Button from '@/components/ui/Button/Button';
-import RoundButton from '@/components/ui/RoundButton/RoundButton';
-import Sheet from '@/components/ui/Sheet/Sheet';
-import SheetBody from '@/components/ui/SheetBody/SheetBody';
+import Button from '../Button/Button';
+import RoundButton from '../RoundButton/RoundButton';
+import Sheet from '../Sheet/Sheet';
+import SheetBody from '../SheetBody/SheetBody';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
 import type { PickerMode } from '@/services/DateTimePicker';
@@ -22,7 +22,7 @@ interface PickerButtonProps {
 
 /** Opens the platform's date or time picker. */
 export default function PickerButton({ mode, value = DEFAULT_VALUES[mode], onChange }: PickerButtonProps) {
-    const { t } = useTranslation(['chartInput', 'common']);
+    const { t } = useTranslation();
     const language = useLanguage();
     const { dateTimePicker } = useServices();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -57,7 +57,7 @@ export default function PickerButton({ mode, value = DEFAULT_VALUES[mode], onCha
                                 onChange={setPendingValue}
                             />
                         </View>
-                        <Button label={t('common:done')} onPress={handleDone} />
+                        <Button label={t('done')} onPress={handleDone} />
                     </SheetBody>
                 </Sheet>
             )}
