@@ -2,9 +2,10 @@ import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { deleteChart, setChartLabels } from '@/store/chartsSlice';
+import { setChartLabels } from '@/store/chartsSlice';
 import type { ChartProfile } from '@/types/chartProfile';
 import { useAppDispatch } from './useAppStore';
+import { useChartDeletion } from './useChartDeletion';
 import { useConfirmation } from './useConfirmation';
 import { useServices } from './useServices';
 
@@ -19,26 +20,12 @@ export type ChartAction = keyof typeof ROUTE_BY_ACTION | 'toggleFavourite' | 'de
 
 /** What a row of Chart List can do. `dialogProps` goes to the `ConfirmDialog` that guards a delete. */
 export function useChartActions() {
-    const { t } = useTranslation(['library', 'common']);
+    const { t } = useTranslation('library');
     const router = useRouter();
     const dispatch = useAppDispatch();
     const { showToast } = useServices();
     const { requestConfirmation, dialogProps } = useConfirmation();
-
-    const confirmAndDelete = useCallback(
-        async ({ id, name }: ChartProfile) => {
-            const isConfirmed = await requestConfirmation({
-                title: t('delete.title'),
-                message: t('delete.message', { name }),
-                confirmLabel: t('common:delete'),
-                isDestructive: true,
-            });
-            if (isConfirmed) {
-                await dispatch(deleteChart(id)).catch(() => showToast(t('delete.failed')));
-            }
-        },
-        [dispatch, requestConfirmation, showToast, t],
-    );
+    const confirmAndDelete = useChartDeletion(requestConfirmation);
 
     const runAction = useCallback(
         (action: ChartAction, profile: ChartProfile) => {

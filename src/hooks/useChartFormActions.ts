@@ -4,13 +4,13 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChartFormResult } from '@/services/chartForm/chartFormSchema';
 import { LibraryFullError } from '@/services/library/limits';
-import { deleteChart, findDuplicateChart, saveChart } from '@/store/chartsSlice';
+import { findDuplicateChart, saveChart } from '@/store/chartsSlice';
 import type { ChartProfile } from '@/types/chartProfile';
 import { useAppDispatch } from './useAppStore';
+import { useChartDeletion } from './useChartDeletion';
 import { useConfirmation } from './useConfirmation';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useGoBack } from './useGoBack';
-import { useServices } from './useServices';
 
 function buildProfile(result: ChartFormResult, savedProfile: ChartProfile | undefined): ChartProfile {
     const now = new Date().toISOString();
@@ -19,25 +19,16 @@ function buildProfile(result: ChartFormResult, savedProfile: ChartProfile | unde
 
 /** The three ways out of the chart form: save, delete and discard. `savedProfile` is `undefined` for a new chart. */
 export function useChartFormActions(savedProfile: ChartProfile | undefined, hasUnsavedChanges: boolean) {
-    const { t } = useTranslation(['chartInput', 'common', 'library']);
+    const { t } = useTranslation('chartInput');
     const dispatch = useAppDispatch();
     const router = useRouter();
     const goBack = useGoBack(savedProfile ? `/chart/${savedProfile.id}` : '/');
-    const { showToast } = useServices();
     const { requestConfirmation, dialogProps } = useConfirmation();
     const [saveError, setSaveError] = useState<string>();
     // A ref, because the second tap of a double tap can arrive before the next render.
     const isSaveLocked = useRef(false);
-
-    const disableDiscardGuard = useDiscardGuard(hasUnsavedChanges, () =>
-        requestConfirmation({
-            title: t('discard.title'),
-            message: t('discard.message'),
-            confirmLabel: t('discard.confirm'),
-            cancelLabel: t('discard.cancel'),
-            isDestructive: true,
-        }),
-    );
+    const leaveWithoutAsking = useDiscardGuard(hasUnsavedChanges, requestConfirmation);
+    const confirmAndDelete = useChartDeletion(requestConfirmation);
 
     async function confirmIfNewDuplicate(profile: ChartProfile): Promise<boolean> {
         const duplicate = await dispatch(findDuplicateChart(profile));
@@ -74,27 +65,12 @@ export function useChartFormActions(savedProfile: ChartProfile | undefined, hasU
             isSaveLocked.current = false;
             return;
         }
-        disableDiscardGuard();
-        if (savedProfile) {
-            goBack();
-        } else {
-            router.replace(`/chart/${profile.id}`);
-        }
+        leaveWithoutAsking(savedProfile ? goBack : () => router.replace(`/chart/${profile.id}`));
     }
 
-    async function deleteAndLeave({ id, name }: ChartProfile): Promise<void> {
-        const isConfirmed = await requestConfirmation({
-            title: t('library:delete.title'),
-            message: t('library:delete.message', { name }),
-            confirmLabel: t('common:delete'),
-            isDestructive: true,
-        });
-        if (isConfirmed) {
-            // Leaving first keeps the chart's screens from showing "Chart not found" on their way out.
-            disableDiscardGuard();
-            router.dismissTo('/');
-            await dispatch(deleteChart(id)).catch(() => showToast(t('library:delete.failed')));
-        }
+    function deleteAndLeave(profile: ChartProfile): Promise<void> {
+        // Leaving first keeps the chart's screens from showing "Chart not found" on their way out.
+        return confirmAndDelete(profile, () => leaveWithoutAsking(() => router.dismissTo('/')));
     }
 
     return { saveAndLeave, deleteAndLeave, goBack, saveError, dialogProps };

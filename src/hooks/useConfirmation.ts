@@ -9,9 +9,11 @@ interface Question {
     isDestructive?: boolean;
 }
 
+export type RequestConfirmation = (question: Question) => Promise<boolean>;
+
 interface ConfirmationState {
     question: Question;
-    /** `null` until the user answers. */
+    /** `null` until the user answers. A tap while the dialog closes does not change it. */
     answer: boolean | null;
     resolve: (isConfirmed: boolean) => void;
 }
@@ -23,7 +25,7 @@ interface ConfirmationState {
 export function useConfirmation() {
     const [state, setState] = useState<ConfirmationState | null>(null);
 
-    const requestConfirmation = useCallback((question: Question): Promise<boolean> => {
+    const requestConfirmation = useCallback<RequestConfirmation>((question) => {
         Keyboard.dismiss();
         return new Promise((resolve) => setState({ question, answer: null, resolve }));
     }, []);
@@ -31,7 +33,7 @@ export function useConfirmation() {
     const dialogProps = state && {
         ...state.question,
         isOpen: state.answer === null,
-        onConfirm: () => setState({ ...state, answer: true }),
+        onConfirm: () => setState({ ...state, answer: state.answer ?? true }),
         onCancel: () => setState({ ...state, answer: state.answer ?? false }),
         onHidden: () => {
             setState(null);

@@ -1,14 +1,27 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useNavigation } from 'expo-router';
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RequestConfirmation } from './useConfirmation';
 
 /**
- * Calls `confirmDiscard` before the screen is removed with unsaved changes: by a button, Android's back or iOS's
- * swipe. Returns a function that disables the guard, for leaving after a save.
+ * Asks before the screen is removed with unsaved changes: by a button, Android's back or iOS's swipe.
+ * Returns `leaveWithoutAsking`, for leaving after a save or a delete.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean, confirmDiscard: () => Promise<boolean>): () => void {
+export function useDiscardGuard(hasUnsavedChanges: boolean, requestConfirmation: RequestConfirmation) {
+    const { t } = useTranslation('chartInput');
     const navigation = useNavigation();
     const isDisabled = useRef(false);
+
+    function confirmDiscard(): Promise<boolean> {
+        return requestConfirmation({
+            title: t('discard.title'),
+            message: t('discard.message'),
+            confirmLabel: t('discard.confirm'),
+            cancelLabel: t('discard.cancel'),
+            isDestructive: true,
+        });
+    }
 
     usePreventRemove(hasUnsavedChanges, async ({ data }) => {
         if (isDisabled.current || (await confirmDiscard())) {
@@ -16,7 +29,11 @@ export function useDiscardGuard(hasUnsavedChanges: boolean, confirmDiscard: () =
         }
     });
 
-    return () => {
+    return function leaveWithoutAsking(navigate: () => void) {
         isDisabled.current = true;
+        // A write that waited behind an import can end after the user has left for another screen.
+        if (navigation.isFocused()) {
+            navigate();
+        }
     };
 }

@@ -27,7 +27,7 @@ type WriteError = 'saveFailed' | 'deleteFailed' | 'full';
 
 /** The form of a new note, or of `savedNote`. `dialogProps` goes to a `ConfirmDialog`. */
 export function useNoteForm(chartId: string, savedNote: ChartNote | undefined) {
-    const { t } = useTranslation(['notes', 'common', 'chartInput']);
+    const { t } = useTranslation(['notes', 'common']);
     const dispatch = useAppDispatch();
     const goBack = useGoBack(`/notes/${chartId}`);
     const { requestConfirmation, dialogProps } = useConfirmation();
@@ -40,15 +40,7 @@ export function useNoteForm(chartId: string, savedNote: ChartNote | undefined) {
             text: savedNote?.text ?? '',
         },
     });
-    const disableDiscardGuard = useDiscardGuard(formState.isDirty, () =>
-        requestConfirmation({
-            title: t('chartInput:discard.title'),
-            message: t('chartInput:discard.message'),
-            confirmLabel: t('chartInput:discard.confirm'),
-            cancelLabel: t('chartInput:discard.cancel'),
-            isDestructive: true,
-        }),
-    );
+    const leaveWithoutAsking = useDiscardGuard(formState.isDirty, requestConfirmation);
 
     /** Ignores a second call unless the first has failed, so that a double tap writes once. */
     async function writeAndLeave(write: AppThunk<Promise<void>>, failure: WriteError) {
@@ -58,8 +50,7 @@ export function useNoteForm(chartId: string, savedNote: ChartNote | undefined) {
         isWriteStarted.current = true;
         try {
             await dispatch(write);
-            disableDiscardGuard();
-            goBack();
+            leaveWithoutAsking(goBack);
         } catch (error) {
             isWriteStarted.current = false;
             setWriteError(error instanceof LibraryFullError ? 'full' : failure);

@@ -30,7 +30,7 @@ export type { ChartSymbol } from './symbols';
 export { readPillar, type PillarReading } from './readPillar';
 export { findLuckInteractions, type LuckInteractions } from './luckInteractions';
 export { computeStrengthSeries, type StrengthPoint, type StrengthSeries } from './strengthSeries';
-export { compareCharts, type ChartComparison, type ComparedPosition } from './compareCharts';
+export { compareCharts, type ComparedPosition } from './compareCharts';
 export { groupComparedRelations, type ComparedRelationGroup } from './groupComparedRelations';
 
 // The day pillar

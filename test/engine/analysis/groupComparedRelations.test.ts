@@ -2,7 +2,7 @@ import { BRANCHES, compareCharts, groupComparedRelations } from '@/engine';
 import { parseChart } from './support';
 
 function formatBranchGroups(firstChart: string, secondChart: string, term: string): string[] {
-    const { relations } = compareCharts(parseChart(firstChart), parseChart(secondChart));
+    const relations = compareCharts(parseChart(firstChart), parseChart(secondChart));
     const formatSources = (sources) =>
         sources.map(({ character, positions }) => `${BRANCHES[character]}:${positions.join('+')}`).join(' ');
     return groupComparedRelations(relations)

@@ -35,7 +35,7 @@ export default function ChartsMode({ secondChartId, onSelectChart }: ChartsModeP
     if (isOnlyChart) {
         return (
             <EmptyState icon="people-outline" title={t('onlyChart.title')} message={t('onlyChart.message')}>
-                <Button label={t('library:newChart')} icon="add" onPress={() => router.push('/new')} />
+                <Button label={t('library:newChart')} icon="add" onPress={() => router.navigate('/new')} />
             </EmptyState>
         );
     }

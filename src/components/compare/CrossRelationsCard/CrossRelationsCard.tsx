@@ -17,7 +17,7 @@ const SECTIONS = [
 
 function CrossRelationsCard({ first, second }: ComparedCharts) {
     const { t } = useTranslation('compare');
-    const { relations } = compareCharts(first.chart.pillars, second.chart.pillars);
+    const relations = compareCharts(first.chart.pillars, second.chart.pillars);
     const chartNames = { first: first.profile.name, second: second.profile.name };
     const hasUnknownHour = first.chart.pillars.hour === null || second.chart.pillars.hour === null;
 
