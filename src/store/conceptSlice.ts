@@ -24,7 +24,8 @@ export const conceptSlice = createSlice({
         closeConcept(state) {
             state.isOpen = false;
         },
+        resetConcept: () => initialState,
     },
 });
 
-export const { openConcept, showPreviousConcept, closeConcept } = conceptSlice.actions;
+export const { openConcept, showPreviousConcept, closeConcept, resetConcept } = conceptSlice.actions;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button/Button';
 import EmptyState from '@/components/ui/EmptyState/EmptyState';
 import Screen from '@/components/ui/Screen/Screen';
+import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 
 interface NotFoundScreenProps {
     subject?: 'page' | 'chart';
@@ -14,13 +15,15 @@ export default function NotFoundScreen({ subject = 'page' }: NotFoundScreenProps
 
     return (
         <Screen>
-            <EmptyState
-                icon="trail-sign-outline"
-                title={t(`notFound.${subject}.title`)}
-                message={t(`notFound.${subject}.message`)}
-            >
-                <Button label={t('notFound.goHome')} onPress={() => router.dismissTo('/')} />
-            </EmptyState>
+            <ScrollBody>
+                <EmptyState
+                    icon="trail-sign-outline"
+                    title={t(`notFound.${subject}.title`)}
+                    message={t(`notFound.${subject}.message`)}
+                >
+                    <Button label={t('notFound.goHome')} onPress={() => router.dismissTo('/')} />
+                </EmptyState>
+            </ScrollBody>
         </Screen>
     );
 }
