@@ -23,6 +23,21 @@ const packageZones = [
     { target: ['./src', './server', './contract', './index.tsx'], from: ['./dev', './test', './tools'] },
 ];
 
+// Node and browsers have these, so no test would notice that the phone's engine does not.
+const MISSING_IN_HERMES = [
+    ...['toSorted', 'isWellFormed', 'toWellFormed', 'isSubsetOf', 'symmetricDifference', 'throwIfAborted'].map(
+        (property) => ({ property }),
+    ),
+    ...Object.entries({
+        AbortSignal: ['abort', 'any', 'timeout'],
+        Array: ['fromAsync'],
+        Intl: ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
+        Map: ['groupBy'],
+        Object: ['groupBy'],
+        Promise: ['try', 'withResolvers'],
+    }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+].map((restriction) => ({ ...restriction, message: 'It is not available on Hermes.' }));
+
 module.exports = defineConfig([
     globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts']),
     expoConfig,
@@ -46,6 +61,7 @@ module.exports = defineConfig([
         files: ['src/**'],
         rules: { 'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage', 'Buffer'] },
     },
+    { files: ['src/**', 'contract/**'], rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] } },
     {
         files: ['src/engine/**'],
         rules: {
