@@ -21,7 +21,7 @@ export default function ChartListScreen() {
 
     if (countRecords(buckets) > 0) {
         return (
-            <Screen hasTabBar>
+            <Screen hasTabBar hasSearch>
                 <ChartBrowser />
                 <FloatingButton label={t('newChart')} onPress={handleNewChart} />
             </Screen>

@@ -8,13 +8,16 @@ import { Colors } from '@/Theme';
 
 const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: Colors.screen } };
 
+// iOS 26 swipes back from anywhere on the screen by default, which would take the calendar's and compass's drags.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export default function RootStack() {
     useEffect(() => SplashScreen.hide(), []);
 
     return (
         <ThemeProvider value={NAVIGATION_THEME}>
             <StatusBar style="light" />
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={SCREEN_OPTIONS} />
             <ConceptSheet />
         </ThemeProvider>
     );

@@ -11,7 +11,7 @@ export default function StudyScreen() {
     const deferredQuery = useDeferredValue(query.trim());
 
     return (
-        <Screen hasTabBar>
+        <Screen hasTabBar hasSearch>
             <TopBar
                 title={t('common:tabs.study')}
                 search={{ query, onChangeQuery: setQuery, placeholder: t('searchPlaceholder') }}

@@ -32,7 +32,9 @@ export default function Tile({ kind, index, size, caption }: TileProps) {
     const glyphStyle = {
         color: colors.onTile,
         fontSize: Math.round(size * (caption ? CAPTIONED_GLYPH_TO_TILE_RATIO : GLYPH_TO_TILE_RATIO)),
-        lineHeight: size - 2 * styles.tile.borderWidth - captionHeight,
+        lineHeight: size - 2 * styles.tile.borderWidth,
+        // iOS clips the top of a glyph whose line is shorter than its font, so margins make room for the caption.
+        marginVertical: -captionHeight / 2,
     };
 
     return (

@@ -13,5 +13,7 @@ export const styles = StyleSheet.create({
     accent: { color: Colors.accent },
     error: { color: Colors.error },
     bold: { fontFamily: FontFamilies.bold },
+    // With a fixed line height, a rounding error in the frame makes iOS shrink the text to its minimum size.
+    fitted: { lineHeight: undefined },
     hanja: { fontFamily: FontFamilies.hanja },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { DENSE_MAX_FONT_SCALE, MAX_FONT_SCALE } from '@/Constants';
 import type { FontSizes } from '@/Theme';
+import Announcement from '../Announcement/Announcement';
 import { styles } from './AppText.styles';
 
 const HANJA_RUN_PATTERN = /([\u3400-\u9FFF]+)/;
@@ -45,10 +46,20 @@ export default function AppText({
         <Text
             lineBreakStrategyIOS="hangul-word"
             maxFontSizeMultiplier={isDense ? DENSE_MAX_FONT_SCALE : MAX_FONT_SCALE}
-            style={[styles[variant], styles[tone], isBold && styles.bold, style]}
+            style={[
+                styles[variant],
+                styles[tone],
+                isBold && styles.bold,
+                textProps.adjustsFontSizeToFit && styles.fitted,
+                style,
+            ]}
             {...textProps}
         >
             {applyHanjaFont(children)}
+            {/* The native `Text` ignores `aria-live`. */}
+            {textProps['aria-live'] !== undefined && typeof children === 'string' && (
+                <Announcement message={children} isAlert={textProps.role === 'alert'} />
+            )}
         </Text>
     );
 }

@@ -10,6 +10,7 @@ export default function FormBody(scrollViewProps: ComponentProps<typeof Keyboard
     return (
         <KeyboardAwareScrollView
             bottomOffset={KEYBOARD_CLEARANCE}
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             {...scrollViewProps}

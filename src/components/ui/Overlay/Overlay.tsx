@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable } from 'react-native';
+import { Keyboard, Platform, Pressable } from 'react-native';
 import Modal, { type ModalProps } from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ControlColorContext } from '@/hooks/useControlColor';
@@ -15,8 +15,7 @@ interface OverlayProps extends Partial<Omit<ModalProps, 'onModalHide'>> {
     children: ReactNode;
 }
 
-/** The modal layer shared by `Sheet` and `ConfirmDialog`. The backdrop and Android's back button close it. */
-export default function Overlay({ label, onClose, onHidden, children, ...modalProps }: OverlayProps) {
+function MountedOverlay({ label, onClose, onHidden, children, ...modalProps }: OverlayProps) {
     const { t } = useTranslation();
     const frame = useSafeAreaFrame();
     // `onModalHide` fires before iOS has dismissed the view controller; `onDismiss` exists only on iOS.
@@ -26,6 +25,7 @@ export default function Overlay({ label, onClose, onHidden, children, ...modalPr
         <Modal
             aria-label={label}
             onBackButtonPress={onClose}
+            onModalWillShow={() => Keyboard.dismiss()}
             customBackdrop={
                 <Pressable role="button" aria-label={t('dismiss')} onPress={onClose} style={styles.backdrop} />
             }
@@ -43,4 +43,22 @@ export default function Overlay({ label, onClose, onHidden, children, ...modalPr
             <ControlColorContext value={Colors.card}>{children}</ControlColorContext>
         </Modal>
     );
+}
+
+/**
+ * The modal layer shared by `Sheet` and `ConfirmDialog`. The backdrop and Android's back button close it.
+ * It is mounted only from opening until the end of the closing animation.
+ */
+export default function Overlay({ onHidden, ...overlayProps }: OverlayProps) {
+    const [isMounted, setIsMounted] = useState(false);
+    if (overlayProps.isVisible && !isMounted) {
+        setIsMounted(true);
+    }
+
+    function handleHidden() {
+        setIsMounted(false);
+        onHidden?.();
+    }
+
+    return isMounted ? <MountedOverlay {...overlayProps} onHidden={handleHidden} /> : null;
 }

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
         borderTopRightRadius: Radii.button,
         backgroundColor: Colors.bar,
     },
-    fullHeight: { flexGrow: 1, flexBasis: 0 },
+    fullHeight: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
     handle: {
         width: 40,
         height: 4,

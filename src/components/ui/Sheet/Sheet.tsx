@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Sizes } from '@/Theme';
 import AppText from '../AppText/AppText';
@@ -17,7 +18,7 @@ interface SheetProps {
     onBack?: () => void;
     /** Called after the closing animation. iOS presents one modal at a time, so open the next one here. */
     onHidden?: () => void;
-    /** For searchable lists, whose height must not follow the result count. */
+    /** For a sheet with a text field: its height ignores the content, which stays above the keyboard. */
     isFullHeight?: boolean;
     /** A `SheetBody`, or a list of `Touchable` rows. */
     children: ReactNode;
@@ -35,6 +36,7 @@ export default function Sheet({
 }: SheetProps) {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
+    const topOffset = insets.top + Sizes.header;
 
     return (
         <Overlay
@@ -46,7 +48,7 @@ export default function Sheet({
             onSwipeComplete={onClose}
             swipeDirection="down"
             propagateSwipe
-            style={[styles.modal, { paddingTop: insets.top + Sizes.header }]}
+            style={[styles.modal, { paddingTop: topOffset }]}
         >
             <View
                 onAccessibilityEscape={onClose}
@@ -65,7 +67,18 @@ export default function Sheet({
                     </View>
                     <RoundButton icon="close" label={t('close')} color={Colors.textSecondary} onPress={onClose} />
                 </View>
-                {children}
+                {isFullHeight ? (
+                    // The view measures itself from its parent, which starts at `topOffset`.
+                    <KeyboardAvoidingView
+                        behavior="padding"
+                        keyboardVerticalOffset={topOffset}
+                        style={styles.fullHeight}
+                    >
+                        {children}
+                    </KeyboardAvoidingView>
+                ) : (
+                    children
+                )}
             </View>
         </Overlay>
     );

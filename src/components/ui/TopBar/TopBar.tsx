@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { FadeInRight } from 'react-native-reanimated';
-import { Colors, Durations } from '@/Theme';
+import { Colors } from '@/Theme';
 import AppText from '../AppText/AppText';
+import HeaderSearch from '../HeaderSearch/HeaderSearch';
 import RoundButton from '../RoundButton/RoundButton';
-import SearchField, { type SearchFieldProps } from '../SearchField/SearchField';
+import type { SearchFieldProps } from '../SearchField/SearchField';
 import { styles } from './TopBar.styles';
 
 interface TopBarProps {
@@ -31,9 +31,7 @@ export default function TopBar({ title, subtitle, onBack, search, children }: To
         <View style={[styles.bar, onBack && styles.barWithBack]}>
             {onBack && <RoundButton icon="chevron-back" label={t('back')} color={Colors.text} onPress={onBack} />}
             {search && isSearchOpen ? (
-                <Animated.View entering={FadeInRight.duration(Durations.transition)} style={styles.center}>
-                    <SearchField autoFocus {...search} />
-                </Animated.View>
+                <HeaderSearch {...search} onClose={handleToggleSearch} />
             ) : (
                 <View style={styles.center}>
                     <AppText role="heading" variant="title" numberOfLines={1} isDense>
