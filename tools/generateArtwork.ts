@@ -7,6 +7,7 @@ const IMAGE_SIZE = 1024;
 // Android masks the adaptive icon and the splash image to a circle, hence their smaller scale.
 const IMAGES = [
     { path: 'assets/icons/icon.png', scale: 0.74, background: Colors.screen },
+    { path: 'dev/browser/public/favicon.png', scale: 0.74, background: Colors.screen },
     { path: 'assets/icons/adaptive-foreground.png', scale: 0.5, background: 'none' },
     { path: 'assets/splash/splash.png', scale: 0.72, background: 'none' },
 ];
