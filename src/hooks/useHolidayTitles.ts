@@ -14,11 +14,13 @@ export function useHolidayTitles(year: number, now: number): HolidayTitles {
     const country = useSetting('holidayCountry');
     const language = useLanguage();
     const key = getHolidayCacheKey({ country, year, language });
-    const holidays = useAppSelector((state) => (state.holidays[key] ?? EMPTY_HOLIDAY_CACHE).holidays);
+    const holidays = useAppSelector((state) => (state.holidays.caches[key] ?? EMPTY_HOLIDAY_CACHE).holidays);
+    const isRequesting = useAppSelector((state) => state.holidays.isRequesting);
 
+    // A year that is opened during another year's request is requested when `isRequesting` turns false.
     useEffect(() => {
         void dispatch(loadHolidays({ country, year, language }));
-    }, [dispatch, country, year, language, now]);
+    }, [dispatch, country, year, language, now, isRequesting]);
 
     return useMemo(() => {
         const titles = new Map<string, string>();

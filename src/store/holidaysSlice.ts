@@ -5,7 +5,9 @@ import {
     EMPTY_HOLIDAY_CACHE,
     getHolidayCacheKey,
     type HolidayCache,
-    isHolidayRequestDue,
+    isHolidayCacheFresh,
+    isWithinRetryDelay,
+    storedHolidayFailure,
 } from '@/services/holidays/holidayCache';
 import type { AppThunk } from './appStore';
 import { backendApi } from './backendApi';
@@ -18,40 +20,75 @@ const holidaysApi = backendApi.injectEndpoints({
     }),
 });
 
-const initialState: Partial<Record<string, HolidayCache>> = {};
+interface HolidaysState {
+    /** The caches read so far, by `getHolidayCacheKey`. */
+    caches: Partial<Record<string, HolidayCache>>;
+    isRequesting: boolean;
+    /** Epoch milliseconds of the last request since the app started, if it failed. */
+    failedAt: number | null;
+}
 
-/** The holiday caches read so far, by `getHolidayCacheKey`. */
+const initialState: HolidaysState = { caches: {}, isRequesting: false, failedAt: null };
+
 export const holidaysSlice = createSlice({
     name: 'holidays',
     initialState,
     reducers: {
         setHolidayCache(state, action: PayloadAction<{ key: string; cache: HolidayCache }>) {
-            state[action.payload.key] = action.payload.cache;
+            state.caches[action.payload.key] = action.payload.cache;
+        },
+        startRequest(state) {
+            state.isRequesting = true;
+        },
+        finishRequest(state, action: PayloadAction<Pick<HolidaysState, 'failedAt'>>) {
+            state.isRequesting = false;
+            state.failedAt = action.payload.failedAt;
         },
     },
 });
 
-const { setHolidayCache } = holidaysSlice.actions;
+const { setHolidayCache, startRequest, finishRequest } = holidaysSlice.actions;
 
-/** Publishes the stored holidays, then requests them if that is due. Holidays are optional, so it never rejects. */
+/** Rejects only when the outcome cannot be stored. */
+function requestHolidays(query: Required<HolidayQuery>): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { storage }) => {
+        dispatch(startRequest());
+        const request = holidaysApi.endpoints.getHolidays.initiate(query, { subscribe: false, forceRefetch: true });
+        const result = await dispatch(request);
+        const now = Date.now();
+        if (!result.isSuccess) {
+            dispatch(finishRequest({ failedAt: now }));
+            return storedHolidayFailure.write(storage, now);
+        }
+
+        const key = getHolidayCacheKey(query);
+        const cache = { holidays: result.data, fetchedAt: now };
+        dispatch(setHolidayCache({ key, cache }));
+        dispatch(finishRequest({ failedAt: null }));
+        await Promise.all([defineHolidayCache(key).write(storage, cache), storedHolidayFailure.remove(storage)]);
+    };
+}
+
+/**
+ * Publishes the stored holidays, then requests them if they are stale, no request is pending and none failed in the
+ * last 24 hours. Holidays are optional, so it never rejects.
+ */
 export function loadHolidays(query: Required<HolidayQuery>): AppThunk<Promise<void>> {
     return async (dispatch, getState, { storage }) => {
         const key = getHolidayCacheKey(query);
-        const storedCache = defineHolidayCache(key);
+        const readStoredCache = () => defineHolidayCache(key).read(storage);
         const cache =
-            getState().holidays[key] ?? (await storedCache.read(storage).catch(() => null)) ?? EMPTY_HOLIDAY_CACHE;
+            getState().holidays.caches[key] ?? (await readStoredCache().catch(() => null)) ?? EMPTY_HOLIDAY_CACHE;
         dispatch(setHolidayCache({ key, cache }));
-        if (!isHolidayRequestDue(cache, Date.now())) {
+        if (isHolidayCacheFresh(cache, Date.now())) {
             return;
         }
 
-        const request = holidaysApi.endpoints.getHolidays.initiate(query, { subscribe: false, forceRefetch: true });
-        const result = await dispatch(request);
-        const nextCache = result.isSuccess
-            ? { holidays: result.data, fetchedAt: Date.now(), failedAt: null }
-            : { ...cache, failedAt: Date.now() };
-        dispatch(setHolidayCache({ key, cache: nextCache }));
-        // A failed write costs only one more request after the next start.
-        await storedCache.write(storage, nextCache).catch(() => {});
+        const storedFailedAt = await storedHolidayFailure.read(storage).catch(() => null);
+        const { isRequesting, failedAt } = getState().holidays;
+        if (!isRequesting && !isWithinRetryDelay(failedAt ?? storedFailedAt, Date.now())) {
+            // A failed write costs only one more request after the next start.
+            await dispatch(requestHolidays(query)).catch(() => {});
+        }
     };
 }

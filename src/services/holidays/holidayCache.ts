@@ -11,14 +11,15 @@ const holidayCacheSchema = z.object({
     holidays: holidayListSchema,
     /** Epoch milliseconds of the last successful request. */
     fetchedAt: z.number().nullable(),
-    /** Epoch milliseconds of the last request, if it failed. */
-    failedAt: z.number().nullable(),
 });
 
 /** The holidays of one country and year, titled in one language. */
 export type HolidayCache = z.infer<typeof holidayCacheSchema>;
 
-export const EMPTY_HOLIDAY_CACHE: HolidayCache = { holidays: [], fetchedAt: null, failedAt: null };
+export const EMPTY_HOLIDAY_CACHE: HolidayCache = { holidays: [], fetchedAt: null };
+
+/** Epoch milliseconds of the last request, if it failed. One failure delays the requests of every year. */
+export const storedHolidayFailure = defineStoredValue('holidays:failedAt', z.number());
 
 export function getHolidayCacheKey({ country, year, language }: Required<HolidayQuery>): string {
     return `holidays:${country}:${year}:${language}`;
@@ -33,6 +34,10 @@ function isRecent(timestamp: number | null, maxAgeMs: number, now: number): bool
     return timestamp !== null && timestamp <= now && now - timestamp < maxAgeMs;
 }
 
-export function isHolidayRequestDue({ fetchedAt, failedAt }: HolidayCache, now: number): boolean {
-    return !isRecent(fetchedAt, REFRESH_INTERVAL_MS, now) && !isRecent(failedAt, RETRY_DELAY_MS, now);
+export function isHolidayCacheFresh({ fetchedAt }: HolidayCache, now: number): boolean {
+    return isRecent(fetchedAt, REFRESH_INTERVAL_MS, now);
+}
+
+export function isWithinRetryDelay(failedAt: number | null, now: number): boolean {
+    return isRecent(failedAt, RETRY_DELAY_MS, now);
 }
