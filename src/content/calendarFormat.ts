@@ -17,8 +17,12 @@ export function formatMonthDay(t: Translate, { month, day }: CivilDate): string 
 }
 
 /** "Wednesday 10 February" or "2월 10일 수요일". `weekday` 0 is Sunday. */
-export function formatDayTitle(t: Translate, date: CivilDate, weekday: number): string {
-    return t('format.dayTitle', { monthDay: formatMonthDay(t, date), weekday: t(`weekdays.${WEEKDAY_KEYS[weekday]}`) });
+export function formatDayTitle(t: Translate, { month, day }: CivilDate, weekday: number): string {
+    return t('format.dayTitle', {
+        month: t(`months.${MONTH_KEYS[month - 1]}`),
+        day,
+        weekday: t(`weekdays.${WEEKDAY_KEYS[weekday]}`),
+    });
 }
 
 /** "Lunar month 1, day 4" or "음력 1월 4일". */

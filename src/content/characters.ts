@@ -2,7 +2,9 @@ import { BRANCHES, type Element, getBranchElement, getStemElement, type Pillar, 
 import type { GlossaryKey } from '@/types/glossary';
 import type { Language, Script } from '@/types/settings';
 
-export type CharacterKind = 'stem' | 'branch';
+export const CHARACTER_KINDS = ['stem', 'branch'] as const;
+
+export type CharacterKind = (typeof CHARACTER_KINDS)[number];
 
 const GLYPHS: Record<CharacterKind, Record<Script, string>> = {
     stem: { hanja: STEMS, hangul: '갑을병정무기경신임계' },

@@ -31,6 +31,19 @@ test('the header shows the luck on both sides of the jeol', async ({ page }) => 
     await expect(page.getByText('Changes at Start of Spring, 4 February 10:46')).toBeVisible();
 });
 
+for (const [role, name, character] of [
+    ['group', 'Monthly luck', 'Sin, Yin Metal'],
+    ['list', 'Hours of the day', 'Sa, the Snake'],
+]) {
+    test(`a character under "${name}" opens its Concept Sheet`, async ({ page }) => {
+        await page.goto(`/chart/${PROFILE.id}/calendar`);
+
+        await page.getByRole(role, { name }).getByRole('button', { name: character }).click();
+
+        await expect(page.getByRole('heading', { name: character })).toBeVisible();
+    });
+}
+
 test('stepping away and pressing Today comes back to today', async ({ page }) => {
     await page.goto('/calendar');
     await page.getByRole('button', { name: 'Previous month' }).click();

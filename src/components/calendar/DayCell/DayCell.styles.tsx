@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
     selected: { borderColor: Colors.accent },
     saturday: { color: CalendarColors.saturday },
     holiday: { color: CalendarColors.holiday },
-    solarTerm: { color: CalendarColors.solarTerm },
+    solarTerm: { color: CalendarColors.solarTerm, textAlign: 'center' },
     today: {
         overflow: 'hidden',
         paddingHorizontal: Spacing.small,

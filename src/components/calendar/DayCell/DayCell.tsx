@@ -1,80 +1,58 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import PillarText from '@/components/terms/PillarText/PillarText';
 import AppText from '@/components/ui/AppText/AppText';
 import Touchable from '@/components/ui/Touchable/Touchable';
-import { formatDayTitle, formatLunarDate, formatShortLunarDate } from '@/content/calendarFormat';
-import { formatPillarReading } from '@/content/characters';
-import { getTermTitle } from '@/content/glossary';
-import type { CalendarDay, CivilDate } from '@/engine';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useSetting } from '@/hooks/useSettings';
+import type { CalendarCell } from '@/content/calendarCells';
+import type { CivilDate } from '@/engine';
 import { styles } from './DayCell.styles';
 
 const SUNDAY = 0;
 const SATURDAY = 6;
-/** The longest holiday title that fits a cell on a narrow phone. The cards below the grid give every title in full. */
-const MAX_TITLE_LENGTH = { en: 7, ko: 4 };
-const SINGLE_LINE = { variant: 'micro', isDense: true, numberOfLines: 1, adjustsFontSizeToFit: true } as const;
+/** These names fill a narrow cell at their base size. The cards below the grid repeat them in scalable text. */
+const EVENT_TEXT_PROPS = { variant: 'micro', allowFontScaling: false } as const;
 
 interface DayCellProps {
-    day: CalendarDay;
-    holidayTitle?: string;
-    isToday: boolean;
+    cell: CalendarCell;
     isSelected: boolean;
     onSelect: (date: CivilDate) => void;
 }
 
-export default memo(function DayCell({ day, holidayTitle, isToday, isSelected, onSelect }: DayCellProps) {
-    const { t } = useTranslation('calendar');
-    const language = useLanguage();
-    const script = useSetting('script');
-    const { date, weekday, pillar, lunarDate, solarTerm } = day;
-    const isHoliday = holidayTitle !== undefined;
-    // The terms' English names are wider than a cell.
-    const isTermInHanja = language === 'en' && script === 'hanja';
-    const labelParts = [
-        formatDayTitle(t, date, weekday),
-        isToday && t('today'),
-        formatPillarReading(pillar, language),
-        lunarDate && formatLunarDate(t, lunarDate),
-        solarTerm && getTermTitle(`solarTerm.${solarTerm.id}`, language),
-        holidayTitle,
-    ];
+export default memo(function DayCell({ cell, isSelected, onSelect }: DayCellProps) {
+    const { day, isToday, label, lunarText, solarTermText, holidayText } = cell;
 
     return (
         <Touchable
             role="radio"
             aria-checked={isSelected}
-            aria-label={labelParts.filter(Boolean).join(', ')}
-            onPress={() => onSelect(date)}
+            aria-label={label}
+            onPress={() => onSelect(day.date)}
             style={[styles.cell, isSelected && styles.selected]}
         >
             <AppText
                 isBold
                 isDense
                 style={[
-                    weekday === SATURDAY && styles.saturday,
-                    (weekday === SUNDAY || isHoliday) && styles.holiday,
+                    day.weekday === SATURDAY && styles.saturday,
+                    (day.weekday === SUNDAY || holidayText !== null) && styles.holiday,
                     isToday && styles.today,
                 ]}
             >
-                {date.day}
+                {day.date.day}
             </AppText>
-            <PillarText pillar={pillar} />
-            {lunarDate && (
+            <PillarText pillar={day.pillar} />
+            {lunarText !== null && (
                 <AppText variant="micro" tone="secondary" isDense>
-                    {formatShortLunarDate(t, lunarDate)}
+                    {lunarText}
                 </AppText>
             )}
-            {solarTerm && (
-                <AppText {...SINGLE_LINE} style={styles.solarTerm}>
-                    {isTermInHanja ? solarTerm.id : getTermTitle(`solarTerm.${solarTerm.id}`, 'ko')}
+            {solarTermText !== null && (
+                <AppText {...EVENT_TEXT_PROPS} numberOfLines={2} style={styles.solarTerm}>
+                    {solarTermText}
                 </AppText>
             )}
-            {isHoliday && (
-                <AppText {...SINGLE_LINE} style={styles.holiday}>
-                    {holidayTitle.length <= MAX_TITLE_LENGTH[language] ? holidayTitle : t('holiday')}
+            {holidayText !== null && (
+                <AppText {...EVENT_TEXT_PROPS} numberOfLines={1} style={styles.holiday}>
+                    {holidayText}
                 </AppText>
             )}
         </Touchable>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import PillarText from '@/components/terms/PillarText/PillarText';
 import TermLabel from '@/components/terms/TermLabel/TermLabel';
+import TermPillar from '@/components/terms/TermPillar/TermPillar';
 import AppText from '@/components/ui/AppText/AppText';
 import { formatPillarReading } from '@/content/characters';
 import { createLifeStageConcept, createTenGodConcept } from '@/content/concepts';
@@ -32,17 +32,22 @@ export default function HourCell({ hour, chart, isNow }: HourCellProps) {
 
     return (
         <View role="listitem" style={styles.cell}>
-            <View accessible role="img" aria-label={labelParts.filter(Boolean).join(', ')} style={styles.summary}>
-                <AppText variant="micro" tone="secondary" isDense style={isNow && dayCellStyles.today}>
-                    {timeRange}
+            <AppText
+                aria-label={labelParts.filter(Boolean).join(', ')}
+                role="img"
+                variant="micro"
+                tone="secondary"
+                isDense
+                style={isNow && dayCellStyles.today}
+            >
+                {timeRange}
+            </AppText>
+            <TermPillar pillar={hour} fontSize={PILLAR_FONT_SIZE} />
+            {hour.lateNight && (
+                <AppText aria-hidden variant="micro" tone="secondary" isDense>
+                    {t('lateNight')}
                 </AppText>
-                <PillarText pillar={hour} fontSize={PILLAR_FONT_SIZE} />
-                {hour.lateNight && (
-                    <AppText variant="micro" tone="secondary" isDense>
-                        {t('lateNight')}
-                    </AppText>
-                )}
-            </View>
+            )}
             {chart && (
                 <>
                     <TermLabel

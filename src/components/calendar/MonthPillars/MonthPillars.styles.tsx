@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
         borderRadius: Radii.tile,
         backgroundColor: Colors.bar,
     },
-    row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.small },
-    label: { minWidth: '24%', alignItems: 'flex-start' },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    label: { minWidth: '22%', alignItems: 'flex-start' },
     jeol: { minHeight: Sizes.denseTouchTarget, justifyContent: 'center' },
 });

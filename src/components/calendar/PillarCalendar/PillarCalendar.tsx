@@ -1,4 +1,5 @@
-import { type ReactNode, useCallback, useDeferredValue, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import Card from '@/components/ui/Card/Card';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import { formatDate } from '@/content/dateFormat';
@@ -43,9 +44,7 @@ export default function PillarCalendar({ clock, chart, now, header }: PillarCale
     const calendarMonth = useMemo(() => getCalendarMonth(year, month, timeZone), [year, month, timeZone]);
     const holidayTitles = useHolidayTitles(year, now);
     const days = useMemo(() => calendarMonth.weeks.flat().filter((day) => day.inMonth), [calendarMonth]);
-    // The grid is drawn first, and the cards below it follow.
-    const deferredDay = useDeferredValue(days[selectedDate.day - 1]);
-    const deferredDays = useDeferredValue(days);
+    const selectedDay = days[selectedDate.day - 1];
 
     const { scrollViewProps, handleAnchorLayout, revealBelowAnchor } = useScrollReveal(DAY_CARD_VISIBLE_HEIGHT);
     const handleSelectDate = useCallback(
@@ -79,14 +78,16 @@ export default function PillarCalendar({ clock, chart, now, header }: PillarCale
                     />
                 </MonthSwipeArea>
             </Card>
-            <DayCard
-                day={deferredDay}
-                holidayTitle={holidayTitles.get(formatDate(deferredDay.date))}
-                chart={chart}
-                clock={clock}
-                now={now}
-            />
-            <MonthEvents days={deferredDays} holidayTitles={holidayTitles} />
+            <BelowFold>
+                <DayCard
+                    day={selectedDay}
+                    holidayTitle={holidayTitles.get(formatDate(selectedDay.date))}
+                    chart={chart}
+                    clock={clock}
+                    now={now}
+                />
+                <MonthEvents days={days} holidayTitles={holidayTitles} />
+            </BelowFold>
         </ScrollBody>
     );
 }
