@@ -5,15 +5,18 @@ import {
     getPeriodMarkers,
     type PeriodSpan,
     type PillarAnalysis,
+    TWELVE_STARS,
 } from '@/engine';
 import type { Concept } from '@/types/concept';
 import type { GlossaryKey } from '@/types/glossary';
-import { createTwelveStarConcept, createVoidConcept } from './concepts';
+import { createStarConcept, createTwelveStarConcept, createVoidConcept } from './concepts';
 
 /** The twelve spirit stars fill every branch mountain, so the rose shows them apart from the other stars. */
 export const STAR_SETS = ['spiritStars', 'twelveStars'] as const;
 
 export type StarSet = (typeof STAR_SETS)[number];
+
+const TWELVE_STAR_KEYS = TWELVE_STARS.map((star) => `twelveStar.${star}`);
 
 // Without I, which reads as the number 1.
 const PERIOD_SYMBOLS = 'ABCDEFGHJKLM';
@@ -28,16 +31,22 @@ export interface CompassStar {
 }
 
 function groupMarkersByStar(markers: CompassMarker[], starSet: StarSet): CompassMarker[][] {
-    return [...new Set(markers.map(({ key }) => key))]
-        .filter((key) => key.startsWith('twelveStar.') === (starSet === 'twelveStars'))
-        .map((key) => markers.filter((marker) => marker.key === key));
+    const keys =
+        starSet === 'twelveStars'
+            ? TWELVE_STAR_KEYS
+            : [...new Set(markers.map(({ key }) => key))].filter((key) => !TWELVE_STAR_KEYS.includes(key));
+    return keys.map((key) => markers.filter((marker) => marker.key === key));
 }
 
 function createNatalConcept(chart: PillarAnalysis, { key, hanja }: CompassMarker, starSet: StarSet): Concept {
     if (starSet === 'twelveStars') {
         return createTwelveStarConcept(chart, BRANCHES.indexOf(hanja));
     }
-    return key === 'basics.void' ? createVoidConcept(chart.pillars.day) : { key: key as GlossaryKey };
+    if (key === 'basics.void') {
+        return createVoidConcept(chart.pillars.day, chart.voidPositions);
+    }
+    const match = chart.starMatches.find((candidate) => `star.${candidate.key}` === key);
+    return match ? createStarConcept(match) : { key: key as GlossaryKey };
 }
 
 export function listNatalStars(chart: PillarAnalysis, starSet: StarSet): CompassStar[] {

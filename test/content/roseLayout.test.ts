@@ -1,3 +1,4 @@
+import { findRoseConcept } from '@/components/compass/findRoseConcept';
 import { BADGE_SIZE, layOutRose, PERIOD_BADGE_CORNER_RADIUS, ROSE_RADII } from '@/components/compass/roseLayout';
 import { getShortestTurn } from '@/components/drawing/geometry';
 import { listNatalStars, listPeriodStars, STAR_SETS } from '@/content/compassStars';
@@ -85,4 +86,23 @@ test('a 丙午 year has the Great General in the east and the Three Killings acr
 
 test('the Year Virtue of a 戊 year is in the hub', () => {
     expect(layOutYear('戊申').hubStars.map(({ concept }) => concept.key)).toEqual(['direction.yearVirtue']);
+});
+
+describe('a tap on the rose of a 庚辰 day in a 戊申 year', () => {
+    const [year, month, day] = ['庚午', '辛巳', '庚辰'].map((hanja) => parsePillarHanja(hanja));
+    const layout = layOutRose(
+        listNatalStars(analysePillars({ year, month, day, hour: null }, 'male'), 'spiritStars'),
+        listPeriodStars({ unit: 'year', pillar: parsePillarHanja('戊申') }, 'spiritStars'),
+    );
+
+    test.each([
+        ['a natal badge in the west', { x: -ROSE_RADII.natalBadges, y: 0 }, 0, 'star.yangin'],
+        ['that badge after a quarter turn clockwise', { x: 0, y: -ROSE_RADII.natalBadges }, 90, 'star.yangin'],
+        ['a period badge in the north', { x: 0, y: -ROSE_RADII.periodBadges }, 0, 'direction.officialTally'],
+        ['the mountain in the east', { x: ROSE_RADII.mountains, y: 0 }, 0, 'branch.卯'],
+        ['the badge in the hub', { x: 0, y: 8 }, 0, 'direction.yearVirtue'],
+        ['nothing in an empty sector', { x: 50, y: 0 }, 0, undefined],
+    ])('finds %s', (_name, point, rotation, expectedKey) => {
+        expect(findRoseConcept(layout, point, rotation)?.key).toBe(expectedKey);
+    });
 });

@@ -16,6 +16,12 @@ export function getPolarPoint(centre: Point, radius: number, bearing: number): P
     return { x: centre.x + radius * Math.sin(radians), y: centre.y - radius * Math.cos(radians) };
 }
 
+/** Rotates a point clockwise about the origin. */
+export function rotatePoint({ x, y }: Point, degrees: number): Point {
+    const radians = (degrees * Math.PI) / 180;
+    return { x: x * Math.cos(radians) - y * Math.sin(radians), y: x * Math.sin(radians) + y * Math.cos(radians) };
+}
+
 /** The clockwise turn between two bearings, from −180 to 180 degrees. */
 export function getShortestTurn(fromBearing: number, toBearing: number): number {
     const turn = toBearing - fromBearing;

@@ -51,6 +51,9 @@ export default function CompassScreen() {
                     <AppText variant="caption" tone="secondary">
                         {t('note')}
                     </AppText>
+                    <AppText variant="caption" tone="secondary">
+                        {t('conventionNote')}
+                    </AppText>
                 </BelowFold>
             </ScrollBody>
         </ChartTabScreen>

@@ -12,6 +12,7 @@ import type { CompassStar } from '@/content/compassStars';
 import { useDeviceHeading } from '@/hooks/useDeviceHeading';
 import FacingReadout from '../FacingReadout/FacingReadout';
 import Rose from '../Rose/Rose';
+import RoseLegend from '../RoseLegend/RoseLegend';
 import { styles } from './RoseCard.styles';
 
 // Eases out only: a new heading restarts the animation many times a second.
@@ -57,6 +58,7 @@ function RoseCard({ natalStars, periodStars }: RoseCardProps) {
                     rotation={rotation}
                     onDragStart={stopFollowing}
                 />
+                <RoseLegend stars={[...natalStars, ...periodStars]} />
                 <ChipGroup style={styles.controls}>
                     <Chip icon="arrow-up" label={t('northUp')} onPress={handleNorthUp} />
                     <Chip

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-    item: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-    decorative: { pointerEvents: 'none' },
+    item: { position: 'absolute', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

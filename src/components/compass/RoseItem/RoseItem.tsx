@@ -19,13 +19,11 @@ interface RoseItemProps {
     /** In rose units, like `size`. */
     centre: Point;
     size: number;
-    /** Hides the item from touches and screen readers. */
-    isDecorative?: boolean;
     children: ReactNode;
 }
 
-/** Travels with the rose and stays upright. */
-export default function RoseItem({ centre, size, isDecorative, children }: RoseItemProps) {
+/** Travels with the rose and stays upright. The rose handles touches, and the lists are its text alternative. */
+export default function RoseItem({ centre, size, children }: RoseItemProps) {
     const { scale, uprightStyle } = useRequiredContext(RoseContext, 'Rose');
     const inset = (ROSE_SIZE - size) / 2;
     const frame = {
@@ -36,10 +34,7 @@ export default function RoseItem({ centre, size, isDecorative, children }: RoseI
     };
 
     return (
-        <Animated.View
-            aria-hidden={isDecorative}
-            style={[styles.item, isDecorative && styles.decorative, frame, uprightStyle]}
-        >
+        <Animated.View aria-hidden style={[styles.item, frame, uprightStyle]}>
             {children}
         </Animated.View>
     );
