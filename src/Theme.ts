@@ -34,6 +34,9 @@ export const ClimateColors = {
     wetness: { negative: '#F2C94C', positive: '#5FD0D0' },
 } as const;
 
+/** By pillar, because stems can share an element. The hues avoid those of wood, fire, earth and water. */
+export const GraphColors = { year: '#D4E157', month: '#CE9BFF', day: '#FFFFFF', hour: '#35C6D9' } as const;
+
 export const CompassColors = { natal: Colors.text, period: '#5FD0D0' } as const;
 
 export const Radii = { card: 15, button: 20, tile: 10, input: 7 } as const;

@@ -1,4 +1,5 @@
 import { expect, type Page, test } from '@playwright/test';
+import { getPolarPoint } from '@/components/drawing/geometry';
 import { createProfile } from '../support/sampleCharts';
 import { seedCharts } from './support/seedCharts';
 
@@ -44,6 +45,14 @@ test.describe('Graphs', () => {
         await expect(graph.getByRole('button', { name: 'Day stem: Death, score 2' })).toBeVisible();
     });
 
+    test("a tapped year's stages scroll into view", async ({ page }) => {
+        const graph = page.getByTestId('yearly-graph');
+
+        await graph.getByRole('radio', { name: /^2020/ }).click();
+
+        await expect(graph.getByRole('button', { name: 'Day stem: Death, score 2' })).toBeInViewport({ ratio: 1 });
+    });
+
     test('a line that is switched off leaves both graphs', async ({ page }) => {
         const plotsWithLine = page.getByRole('img', { name: 'Month stem:' });
         await expect(plotsWithLine).toHaveCount(2);
@@ -77,11 +86,8 @@ test.describe('Compass', () => {
     async function dragQuarterTurn(page: Page) {
         const { x, y, width } = await page.getByTestId('compass-rose').boundingBox();
         const moveToBearing = (degrees: number) => {
-            const radians = (degrees * Math.PI) / 180;
-            return page.mouse.move(
-                x + width / 2 + (width / 3) * Math.sin(radians),
-                y + width / 2 - (width / 3) * Math.cos(radians),
-            );
+            const point = getPolarPoint({ x: x + width / 2, y: y + width / 2 }, width / 3, degrees);
+            return page.mouse.move(point.x, point.y);
         };
         await moveToBearing(0);
         await page.mouse.down();
@@ -89,6 +95,26 @@ test.describe('Compass', () => {
             await moveToBearing(degrees);
         }
     }
+
+    /** `radiusRatio` is the distance from the centre as a fraction of the rose's width. */
+    async function tapRose(page: Page, bearing: number, radiusRatio: number) {
+        const rose = page.getByTestId('compass-rose');
+        const { width } = await rose.boundingBox();
+        await rose.click({ position: getPolarPoint({ x: width / 2, y: width / 2 }, width * radiusRatio, bearing) });
+    }
+
+    test('the legend names every natal marker without scrolling', async ({ page }) => {
+        const legend = page.getByRole('group', { name: 'Markers on the rose' });
+
+        await expect(legend).toHaveText(/^1Heavenly Noble.*9Void$/);
+        await expect(legend).toBeInViewport({ ratio: 1 });
+    });
+
+    test('a marker on the rose opens its star, with the working', async ({ page }) => {
+        await tapRose(page, 210, 0.26);
+
+        await expect(page.getByRole('dialog')).toContainText(/Heavenly Noble.*In this chart/);
+    });
 
     test('the list gives the mountain and bearing of a natal star', async ({ page }) => {
         const row = page.getByTestId('natal-directions').getByRole('listitem').filter({ hasText: 'Stipend' });
@@ -136,7 +162,7 @@ test.describe('Compass', () => {
     });
 
     test('a mountain on the rose opens its Concept Sheet', async ({ page }) => {
-        await page.getByRole('button', { name: 'Wind Trigram, 135°' }).click();
+        await tapRose(page, 135, 0.33);
 
         await expect(page.getByRole('heading', { name: 'Wind Trigram' })).toBeVisible();
     });

@@ -10,6 +10,8 @@ import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import { findLuckAt, listPillars, type PillarPosition } from '@/engine';
 import { useCurrentChart } from '@/hooks/useCurrentChart';
 import { useNow } from '@/hooks/useNow';
+import { useScrollReveal } from '@/hooks/useScrollReveal';
+import { Spacing } from '@/Theme';
 import LineToggle from '../LineToggle/LineToggle';
 import MajorGraphCard from '../MajorGraphCard/MajorGraphCard';
 import YearlyGraphCard from '../YearlyGraphCard/YearlyGraphCard';
@@ -20,6 +22,8 @@ export default function GraphsScreen() {
     const { chart } = useCurrentChart();
     const currentLuck = findLuckAt(chart, useNow());
     const [hiddenPositions, setHiddenPositions] = useState<PillarPosition[]>([]);
+    // The yearly graph's readout is below the fold on a phone.
+    const { scrollViewProps, handleAnchorLayout, revealBelowAnchor } = useScrollReveal(Spacing.gutter);
 
     const handleToggle = (position: PillarPosition) =>
         setHiddenPositions((previous) =>
@@ -41,10 +45,15 @@ export default function GraphsScreen() {
                         />
                     ))}
             </View>
-            <ScrollBody>
+            <ScrollBody {...scrollViewProps}>
                 <MajorGraphCard currentLuck={currentLuck} hiddenPositions={hiddenPositions} />
                 <BelowFold>
-                    <YearlyGraphCard currentYear={currentLuck.yearly.year} hiddenPositions={hiddenPositions} />
+                    <YearlyGraphCard
+                        currentYear={currentLuck.yearly.year}
+                        hiddenPositions={hiddenPositions}
+                        onLayout={handleAnchorLayout}
+                        onYearSelected={revealBelowAnchor}
+                    />
                     <ChipGroup>
                         <TermChip concept={{ key: 'basics.strengthScore' }} />
                         <TermChip concept={{ key: 'basics.lifeStages' }} />

@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import Drawing from '@/components/drawing/Drawing/Drawing';
-import type { PillarPosition, Stem } from '@/engine';
+import type { PillarPosition } from '@/engine';
 import StrengthLine from '../StrengthLine/StrengthLine';
 
 const WIDTH = 44;
@@ -9,13 +10,12 @@ const END_POINTS = [0, WIDTH].map((x) => ({ x, y: CENTRE.y }));
 
 interface LineSampleProps {
     position: PillarPosition;
-    stem: Stem;
 }
 
-export default function LineSample({ position, stem }: LineSampleProps) {
+export default memo(function LineSample({ position }: LineSampleProps) {
     return (
         <Drawing width={WIDTH} height={HEIGHT}>
-            <StrengthLine position={position} stem={stem} points={END_POINTS} markerPoints={[CENTRE]} />
+            <StrengthLine position={position} points={END_POINTS} markerPoints={[CENTRE]} />
         </Drawing>
     );
-}
+});

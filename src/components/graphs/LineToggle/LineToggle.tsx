@@ -35,7 +35,7 @@ export default function LineToggle({ position, stem, isVisible, onToggle }: Line
             </View>
             <View style={styles.sample}>
                 {isVisible ? (
-                    <LineSample position={position} stem={stem} />
+                    <LineSample position={position} />
                 ) : (
                     <Icon name="eye-off-outline" size={styles.sample.height} />
                 )}

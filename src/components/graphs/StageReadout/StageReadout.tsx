@@ -39,7 +39,7 @@ export default function StageReadout({ column, columnIndex, seriesList }: StageR
                 <AppText variant="caption" tone="secondary" isDense>
                     {`${t(`shortLines.${position}`)} ${formatCharacter('stem', stem, script)}`}
                 </AppText>
-                <LineSample position={position} stem={stem} />
+                <LineSample position={position} />
                 <AppText isDense numberOfLines={1} adjustsFontSizeToFit>
                     {getTermShortTitle(concept.key, language)}
                 </AppText>

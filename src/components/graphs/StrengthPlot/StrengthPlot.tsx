@@ -23,8 +23,8 @@ export default function StrengthPlot({ title, seriesList, width, columnWidth }: 
     return (
         <Drawing label={t('plotLabel', { title, lines: descriptions.join(' ') })} width={width} height={PLOT_HEIGHT}>
             <Path d={SCORE_TICKS.map((score) => `M0 ${toPlotY(score)}H${width}`).join('')} stroke={Colors.card} />
-            {seriesList.map(({ position, stem }, index) => (
-                <StrengthLine key={position} position={position} stem={stem} points={lines[index]} />
+            {seriesList.map(({ position }, index) => (
+                <StrengthLine key={position} position={position} points={lines[index]} />
             ))}
         </Drawing>
     );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 import TermHeading from '@/components/terms/TermHeading/TermHeading';
 import AppText from '@/components/ui/AppText/AppText';
 import Card from '@/components/ui/Card/Card';
@@ -10,9 +11,16 @@ import StrengthGraph from '../StrengthGraph/StrengthGraph';
 interface YearlyGraphCardProps {
     currentYear: number;
     hiddenPositions: PillarPosition[];
+    onLayout: (event: LayoutChangeEvent) => void;
+    onYearSelected: () => void;
 }
 
-export default function YearlyGraphCard({ currentYear, hiddenPositions }: YearlyGraphCardProps) {
+export default function YearlyGraphCard({
+    currentYear,
+    hiddenPositions,
+    onLayout,
+    onYearSelected,
+}: YearlyGraphCardProps) {
     const { t } = useTranslation('graphs');
     const { chart } = useCurrentChart();
     const { major, year: selectedYear, selectYear } = useLuckSelection();
@@ -27,9 +35,15 @@ export default function YearlyGraphCard({ currentYear, hiddenPositions }: Yearly
         isCurrent: luck.year === currentYear,
     }));
 
+    function handleSelect(index: number) {
+        selectYear(years[index].year);
+        onYearSelected();
+    }
+
     return (
         <Card
             testID="yearly-graph"
+            onLayout={onLayout}
             title={<TermHeading concept={{ key: 'luck.yearly' }} label={t('yearlyTitle')} />}
             accessory={
                 <AppText tone="secondary">{firstYear === lastYear ? firstYear : `${firstYear}–${lastYear}`}</AppText>
@@ -40,7 +54,7 @@ export default function YearlyGraphCard({ currentYear, hiddenPositions }: Yearly
                 columns={columns}
                 hiddenPositions={hiddenPositions}
                 selectedIndex={selectedYear - firstYear}
-                onSelect={(index) => selectYear(years[index].year)}
+                onSelect={handleSelect}
             />
         </Card>
     );
