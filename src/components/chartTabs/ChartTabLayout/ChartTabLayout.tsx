@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import TabBar, { type TabDefinition } from '@/components/ui/TabBar/TabBar';
 import type { ChartProfile } from '@/types/chartProfile';
 import CurrentChartProvider from '../CurrentChartProvider/CurrentChartProvider';
+import FocusedLuckProvider from '../FocusedLuckProvider/FocusedLuckProvider';
 
 interface ChartTabLayoutProps {
     profile: ChartProfile;
@@ -25,6 +26,7 @@ export default function ChartTabLayout({ profile }: ChartTabLayoutProps) {
             <Tabs
                 backBehavior="none"
                 screenOptions={{ headerShown: false }}
+                screenLayout={({ children }) => <FocusedLuckProvider>{children}</FocusedLuckProvider>}
                 tabBar={(tabBarProps) => <TabBar tabs={tabs} hasLabels {...tabBarProps} />}
             />
         </CurrentChartProvider>
