@@ -25,12 +25,23 @@ test("a 辛酉 day offers the 庚子 hour, as one school's", async ({ page }) =>
 
 test('the gender reverses the order of the major luck pillars', async ({ page }) => {
     await page.goto('/eight-characters?pillars=庚午辛巳庚辰癸未&gender=male');
-    const firstPeriod = page.getByRole('list', { name: 'Order of the major luck pillars' }).getByRole('img').first();
-    await expect(firstPeriod).toHaveText('壬午');
+    const firstPeriod = page
+        .getByRole('list', { name: 'Order of the major luck pillars' })
+        .getByRole('listitem')
+        .first();
+    await expect(firstPeriod).toContainText('壬午');
 
     await page.getByRole('radio', { name: 'Female' }).click();
 
-    await expect(firstPeriod).toHaveText('庚辰');
+    await expect(firstPeriod).toContainText('庚辰');
+});
+
+test('the imagery needs no saved chart', async ({ page }) => {
+    await page.goto('/eight-characters?pillars=庚午辛巳庚辰癸未&gender=male');
+
+    await page.getByRole('radio', { name: 'Imagery' }).click();
+
+    await expect(page.getByText('Jewel · Post station')).toBeVisible();
 });
 
 test("the chart links to its day pillar's page", async ({ page }) => {

@@ -3,11 +3,9 @@ import TermButton from '@/components/terms/TermButton/TermButton';
 import TermChip from '@/components/terms/TermChip/TermChip';
 import AppText from '@/components/ui/AppText/AppText';
 import ChipGroup from '@/components/ui/ChipGroup/ChipGroup';
-import { formatCharacter, getCharacterKey } from '@/content/characters';
+import { CHARACTER_KINDS, formatCharacter, getCharacterKey } from '@/content/characters';
 import { analyseDayPillar, type Pillar } from '@/engine';
 import { styles } from './CharacterShapes.styles';
-
-const CHARACTER_KINDS = ['stem', 'branch'] as const;
 
 interface CharacterShapesProps {
     pillar: Pillar;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import StudyNotice from '@/components/terms/StudyNotice/StudyNotice';
 import AppText from '@/components/ui/AppText/AppText';
 import Card from '@/components/ui/Card/Card';
@@ -31,28 +32,34 @@ export default function DayPillarDetails({ pillar, chart }: DayPillarDetailsProp
                 <AppText variant="reading">{content.interpretation[language]}</AppText>
             </Card>
             <HiddenStemStages pillar={pillar} gender={chart?.gender} />
-            <NoblesAndVoid pillar={pillar} chart={chart} />
-            <TangChartCard dayBranch={pillar.branch} chart={chart} branchStarText={content.tangChart[language]} />
-            <StudyTextCard termKey="basics.characterShape" text={content.shapeText[language]}>
-                <CharacterShapes pillar={pillar} />
-            </StudyTextCard>
-            <StudyTextCard termKey="basics.stemAnimal" text={content.stemAnimal[language]} note={t('notes.animal')} />
-            <StudyTextCard
-                termKey="basics.occupations"
-                text={content.occupationBasis[language]}
-                note={t('notes.occupations')}
-            >
-                <AppText variant="reading" isBold>
-                    {content.occupations[language].join(' · ')}
-                </AppText>
-            </StudyTextCard>
-            <StudyTextCard
-                termKey="basics.bodyCorrespondence"
-                title={t('health')}
-                text={content.health[language]}
-                note={t('notes.health')}
-            />
-            <StudyNotice />
+            <BelowFold>
+                <NoblesAndVoid pillar={pillar} chart={chart} />
+                <TangChartCard dayBranch={pillar.branch} chart={chart} branchStarText={content.tangChart[language]} />
+                <StudyTextCard termKey="basics.characterShape" text={content.shapeText[language]}>
+                    <CharacterShapes pillar={pillar} />
+                </StudyTextCard>
+                <StudyTextCard
+                    termKey="basics.stemAnimal"
+                    text={content.stemAnimal[language]}
+                    note={t('notes.animal')}
+                />
+                <StudyTextCard
+                    termKey="basics.occupations"
+                    text={content.occupationBasis[language]}
+                    note={t('notes.occupations')}
+                >
+                    <AppText variant="reading" isBold>
+                        {content.occupations[language].join(' · ')}
+                    </AppText>
+                </StudyTextCard>
+                <StudyTextCard
+                    termKey="basics.bodyCorrespondence"
+                    title={t('health')}
+                    text={content.health[language]}
+                    note={t('notes.health')}
+                />
+                <StudyNotice />
+            </BelowFold>
         </ScrollBody>
     );
 }

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Spacing } from '@/Theme';
+import { Sizes } from '@/Theme';
 
 export const styles = StyleSheet.create({
     columns: { flexDirection: 'row' },
     column: { flex: 1, alignItems: 'center' },
-    role: { marginBottom: Spacing.tight },
+    role: { minHeight: Sizes.denseTouchTarget, justifyContent: 'center' },
     term: { alignSelf: 'stretch' },
 });

@@ -1,16 +1,14 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import AnalysisSections from '@/components/analysis/AnalysisSections/AnalysisSections';
 import StarList from '@/components/chart/StarList/StarList';
-import ClimateSection from '@/components/climate/ClimateSection/ClimateSection';
-import ElementSection from '@/components/elements/ElementSection/ElementSection';
 import StudyNotice from '@/components/terms/StudyNotice/StudyNotice';
 import Card from '@/components/ui/Card/Card';
 import ListRow from '@/components/ui/ListRow/ListRow';
 import { formatPillar } from '@/content/characters';
 import { getSexagenaryIndex, type PillarAnalysis } from '@/engine';
 import { useSetting } from '@/hooks/useSettings';
-import ChartScene from '../ChartScene/ChartScene';
 import MajorLuckOrder from '../MajorLuckOrder/MajorLuckOrder';
 
 interface DatelessAnalysisProps {
@@ -37,9 +35,7 @@ export default memo(function DatelessAnalysis({ analysis }: DatelessAnalysisProp
                     onPress={() => router.push(`/day-pillar/${getSexagenaryIndex(pillars.day)}`)}
                 />
             </Card>
-            <ElementSection pillars={pillars} />
-            <ClimateSection pillars={pillars} />
-            <ChartScene pillars={pillars} />
+            <AnalysisSections pillars={pillars} />
             <StudyNotice />
         </>
     );

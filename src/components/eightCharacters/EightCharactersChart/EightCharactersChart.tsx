@@ -1,6 +1,7 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import PillarBoard from '@/components/chart/PillarBoard/PillarBoard';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import Segments from '@/components/ui/Segments/Segments';
 import { analysePillars, type Gender, GENDERS, type Pillars } from '@/engine';
@@ -19,8 +20,6 @@ export default function EightCharactersChart({ initialPillars, initialGender }: 
     const [pillars, setPillars] = useState(initialPillars);
     const [gender, setGender] = useState(initialGender);
     const analysis = useMemo(() => analysePillars(pillars, gender, conventions), [pillars, gender, conventions]);
-    // The cards below the board are off screen while the editor is in use, so a tap does not wait for them.
-    const deferredAnalysis = useDeferredValue(analysis);
 
     return (
         <ScrollBody>
@@ -33,7 +32,9 @@ export default function EightCharactersChart({ initialPillars, initialGender }: 
                 onChange={setGender}
             />
             <PillarBoard analysis={analysis} />
-            <DatelessAnalysis analysis={deferredAnalysis} />
+            <BelowFold>
+                <DatelessAnalysis analysis={analysis} />
+            </BelowFold>
         </ScrollBody>
     );
 }

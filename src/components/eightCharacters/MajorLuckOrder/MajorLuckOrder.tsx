@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import PillarTiles from '@/components/terms/PillarTiles/PillarTiles';
 import TermChip from '@/components/terms/TermChip/TermChip';
 import TermHeading from '@/components/terms/TermHeading/TermHeading';
 import TermLabel from '@/components/terms/TermLabel/TermLabel';
+import TermTile from '@/components/terms/TermTile/TermTile';
 import AppText from '@/components/ui/AppText/AppText';
 import Card from '@/components/ui/Card/Card';
 import { createLifeStageConcept, createTenGodConcept } from '@/content/concepts';
 import { type Gender, getLuckDirection, listMajorLuckPillars, type Pillars } from '@/engine';
 import { styles } from './MajorLuckOrder.styles';
 
-const TILE_SIZE = 30;
+const TILE_SIZE = 36;
 
 interface MajorLuckOrderProps {
     pillars: Pillars;
@@ -33,7 +33,8 @@ export default function MajorLuckOrder({ pillars, gender }: MajorLuckOrderProps)
                         <AppText variant="caption" tone="secondary" isDense>
                             {index + 1}
                         </AppText>
-                        <PillarTiles pillar={pillar} size={TILE_SIZE} direction="column" />
+                        <TermTile kind="stem" index={pillar.stem} size={TILE_SIZE} />
+                        <TermTile kind="branch" index={pillar.branch} size={TILE_SIZE} />
                         <TermLabel
                             concept={createTenGodConcept(dayStem, 'stem', pillar.stem, gender)}
                             variant="caption"

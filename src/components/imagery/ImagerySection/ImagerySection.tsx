@@ -2,16 +2,17 @@ import { useTranslation } from 'react-i18next';
 import TermHeading from '@/components/terms/TermHeading/TermHeading';
 import AppText from '@/components/ui/AppText/AppText';
 import Card from '@/components/ui/Card/Card';
-import { getImagerySetting, listPillars, PILLAR_POSITIONS, type Pillars } from '@/engine';
+import { type Birth, getImagerySetting, listPillars, PILLAR_POSITIONS, type Pillars } from '@/engine';
 import { listMotifNames } from '../motifNames';
 import PillarImage from '../PillarImage/PillarImage';
 import Scene from '../Scene/Scene';
 
 interface ImagerySectionProps {
     pillars: Pillars;
+    birth?: Birth;
 }
 
-export default function ImagerySection({ pillars }: ImagerySectionProps) {
+export default function ImagerySection({ pillars, birth }: ImagerySectionProps) {
     const { t } = useTranslation('analysis');
     const { season, light } = getImagerySetting(pillars);
     const setting = t(`imagery.settings.${light ?? 'neutral'}`, { season: t(`imagery.seasons.${season}`) });
@@ -25,7 +26,7 @@ export default function ImagerySection({ pillars }: ImagerySectionProps) {
                 accessory={<AppText tone="secondary">{setting}</AppText>}
             >
                 {PILLAR_POSITIONS.map((position) => (
-                    <PillarImage key={position} position={position} pillar={pillars[position]} />
+                    <PillarImage key={position} position={position} pillar={pillars[position]} birth={birth} />
                 ))}
                 <AppText variant="caption" tone="secondary">
                     {t('imagery.note')}

@@ -6,8 +6,7 @@ import AppText from '@/components/ui/AppText/AppText';
 import { UNKNOWN_VALUE } from '@/Constants';
 import { createPillarConcept } from '@/content/concepts';
 import { getDayPillarContent } from '@/content/dayPillars';
-import { getSexagenaryIndex, type Pillar, type PillarPosition } from '@/engine';
-import { useCurrentChart } from '@/hooks/useCurrentChart';
+import { type Birth, getSexagenaryIndex, type Pillar, type PillarPosition } from '@/engine';
 import { useLanguage } from '@/hooks/useLanguage';
 import { listMotifNames } from '../motifNames';
 import { styles } from './PillarImage.styles';
@@ -18,13 +17,13 @@ interface PillarImageProps {
     position: PillarPosition;
     /** `null` for an unknown hour. */
     pillar: Pillar | null;
+    birth?: Birth;
 }
 
 /** A pillar's image in words. */
-export default function PillarImage({ position, pillar }: PillarImageProps) {
+export default function PillarImage({ position, pillar, birth }: PillarImageProps) {
     const { t } = useTranslation('analysis');
     const language = useLanguage();
-    const { profile } = useCurrentChart();
 
     return (
         <View style={styles.image}>
@@ -34,7 +33,7 @@ export default function PillarImage({ position, pillar }: PillarImageProps) {
                 <AppText isBold style={styles.motifs}>
                     {pillar ? listMotifNames(pillar, t).join(' · ') : UNKNOWN_VALUE}
                 </AppText>
-                <TermLabel concept={createPillarConcept(position, profile)} isShort tone="secondary" />
+                <TermLabel concept={createPillarConcept(position, birth)} isShort tone="secondary" />
             </View>
             {pillar && (
                 <AppText variant="reading">{getDayPillarContent(getSexagenaryIndex(pillar)).image[language]}</AppText>
