@@ -72,5 +72,7 @@ module.exports = defineConfig([
             'no-restricted-globals': ['error', 'Intl', 'Date'],
         },
     },
+    // The benchmarks have dependencies of their own, which only `npm run bench` installs.
+    { files: ['tools/bench/**'], rules: { 'import/no-unresolved': 'off' } },
     { files: ['**/*.js', 'test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

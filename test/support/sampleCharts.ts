@@ -50,7 +50,7 @@ export function createNote(overrides: Partial<ChartNote> = {}): ChartNote {
 }
 
 /** The Park–Miller generator; `seed` must be positive. */
-function createRandom(seed: number) {
+export function createRandom(seed: number) {
     let state = seed;
     function getInteger(count: number): number {
         state = (state * 48271) % 2147483647;
