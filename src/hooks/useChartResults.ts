@@ -6,7 +6,8 @@ import type { ChartProfile } from '@/types/chartProfile';
 import type { ChartSort } from '@/types/settings';
 import { useAppSelector } from './useAppStore';
 
-const PAGE_SIZE = 20;
+/** A screen and a half on a phone. Every keystroke of a search renders this many rows. */
+const PAGE_SIZE = 14;
 
 export interface ChartCriteria {
     query: string;
@@ -27,9 +28,12 @@ export function useChartResults(criteria: ChartCriteria) {
     const limit = paging.criteria === criteria ? paging.limit : PAGE_SIZE;
     const { query, sort, isIncluded } = criteria;
 
-    const search = useMemo(() => createChartSearch(query, notes.buckets), [query, notes.buckets]);
+    const search = useMemo(
+        () => createChartSearch(query, charts.buckets, notes.buckets),
+        [query, charts.buckets, notes.buckets],
+    );
     const results = useMemo((): ChartResult[] => {
-        const isMatch = (entry: ChartEntry) => search.isMatch(entry) && isIncluded(entry.profile);
+        const isMatch = (entry: ChartEntry) => isIncluded(entry.profile) && search.isMatch(entry);
         return queryCharts(charts.buckets, { isMatch, sort, limit }).map((entry) => ({
             entry,
             noteExcerpt: search.getNoteExcerpt(entry),

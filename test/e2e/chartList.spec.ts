@@ -74,11 +74,21 @@ test.describe('with saved charts', () => {
         await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Example A');
     });
 
+    test('a swiped row closes when a search puts another chart in its position', async ({ page }) => {
+        await swipeRow(page, '예시 C');
+        await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
+
+        await searchCharts(page, 'Example');
+
+        await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden();
+    });
+
     for (const [query, expectedName] of [
         ['ㅇㅅ', '예시 C'],
         ['1990.5.15', 'Example A'],
         ['丁巳', 'Example B'],
         ['visit', 'Example B'],
+        ['example 1988', 'Example B'],
     ]) {
         test(`searching for ${query} finds ${expectedName}`, async ({ page }) => {
             await searchCharts(page, query);

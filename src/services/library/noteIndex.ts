@@ -5,21 +5,24 @@ import type { Bucket } from '../storage/buckets';
 import { compareKeys } from './chartIndex';
 import { estimateNoteBytes } from './limits';
 
-export function groupNotesByChart(notes: readonly ChartNote[]): Map<string, ChartNote[]> {
-    const notesByChartId = new Map<string, ChartNote[]>();
-    for (const note of notes) {
-        const chartNotes = notesByChartId.get(note.chartId) ?? [];
-        chartNotes.push(note);
-        notesByChartId.set(note.chartId, chartNotes);
+export function groupByChart<Item extends { chartId: string }>(items: readonly Item[]): Map<string, Item[]> {
+    const itemsByChartId = new Map<string, Item[]>();
+    for (const item of items) {
+        const chartItems = itemsByChartId.get(item.chartId);
+        if (chartItems) {
+            chartItems.push(item);
+        } else {
+            itemsByChartId.set(item.chartId, [item]);
+        }
     }
-    return notesByChartId;
+    return itemsByChartId;
 }
 
 export const getNoteIndex = weakMapMemoize((bucket: Bucket<ChartNote>) => {
     const notes = [...bucket.records.values()];
     return {
-        entries: notes.map((note) => ({ note, lowerCaseText: note.text.toLowerCase() })),
-        notesByChartId: groupNotesByChart(notes),
+        entries: notes.map((note) => ({ chartId: note.chartId, note, lowerCaseText: note.text.toLowerCase() })),
+        notesByChartId: groupByChart(notes),
         byteCount: estimateNoteBytes(notes),
     };
 });
@@ -35,15 +38,7 @@ export function sumNoteBytes(buckets: BucketList<ChartNote>): number {
     return buckets.reduce((sum, bucket) => sum + getNoteIndex(bucket).byteCount, 0);
 }
 
-/** By chart id, one note that contains `lowerCaseQuery`. */
-export function findMatchingNotes(buckets: BucketList<ChartNote>, lowerCaseQuery: string): Map<string, ChartNote> {
-    const noteByChartId = new Map<string, ChartNote>();
-    for (const bucket of buckets) {
-        for (const { note, lowerCaseText } of getNoteIndex(bucket).entries) {
-            if (lowerCaseText.includes(lowerCaseQuery)) {
-                noteByChartId.set(note.chartId, note);
-            }
-        }
-    }
-    return noteByChartId;
-}
+/** Built by the first search after a change to the notes, so that saving a note does not index them all. */
+export const getNoteEntriesByChart = weakMapMemoize((buckets: BucketList<ChartNote>) =>
+    groupByChart(buckets.flatMap((bucket) => getNoteIndex(bucket).entries)),
+);

@@ -3,11 +3,14 @@ import type { ChartSort } from '@/types/settings';
 import type { BucketList } from '../storage/bucketList';
 import { type ChartEntry, getChartIndex } from './chartIndex';
 
-export interface ChartQuery {
+interface ChartQuery {
     isMatch: (entry: ChartEntry) => boolean;
     sort: ChartSort;
     limit: number;
 }
+
+/** Whether `entry` sorts before `other`, which is from a newer bucket. */
+type EntryOrder = (entry: ChartEntry, other: ChartEntry) => boolean;
 
 /** Merges two sorted lists and keeps the first `limit` entries. `first` wins ties. */
 function mergeEntries(first: ChartEntry[], second: ChartEntry[], isBefore: EntryOrder, limit: number): ChartEntry[] {
@@ -19,9 +22,6 @@ function mergeEntries(first: ChartEntry[], second: ChartEntry[], isBefore: Entry
     }
     return merged.concat(first.slice(firstIndex), second.slice(secondIndex)).slice(0, limit);
 }
-
-/** Whether `entry` sorts before `other`, which is from a newer bucket. */
-type EntryOrder = (entry: ChartEntry, other: ChartEntry) => boolean;
 
 /**
  * The first `limit` matches in `sort` order. Each bucket is already sorted, so its scan ends at the first entry that

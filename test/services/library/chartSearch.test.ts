@@ -41,8 +41,16 @@ describe('search', () => {
         ['정', []],
         ['a move', ['Example C']],
         ['.*', []],
+        ['경진일주', ['김예시']],
+        ['김 1990', ['김예시']],
+        ['김 1988', []],
+        ['1990. 5. 15. ㄱㅇㅅ', ['김예시']],
+        ['example 1999년 11월', ['Example C']],
+        ['example 1999년 1월', []],
+        ['example 丁巳', ['Example B']],
+        ['abroad class', ['Example C']],
     ])('%j finds %j', (query, expectedNames) => {
-        const { isMatch } = createChartSearch(query, toBuckets(notes));
+        const { isMatch } = createChartSearch(query, toBuckets(profiles), toBuckets(notes));
 
         expect(listSortedProfiles(profiles, { isMatch, sort: 'recent' }).map(({ name }) => name)).toEqual(
             expectedNames,
@@ -50,7 +58,7 @@ describe('search', () => {
     });
 
     test('a match in a note is shown as a one-line excerpt', () => {
-        const { isMatch, getNoteExcerpt } = createChartSearch('move', toBuckets(notes));
+        const { isMatch, getNoteExcerpt } = createChartSearch('example move', toBuckets(profiles), toBuckets(notes));
         const [entry] = queryCharts(toBuckets(profiles), { isMatch, sort: 'recent', limit: 1 });
 
         expect(getNoteExcerpt(entry)).toBe('…about a Move abroad');

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import TopBar from '@/components/ui/TopBar/TopBar';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -20,6 +20,8 @@ export default function ChartBrowser() {
     const sort = useSetting('chartSort');
     const { groups, hasFavourites, filter, setFilter, isIncluded } = useChartFilter();
     const criteria = useMemo(() => ({ query, sort, isIncluded }), [query, sort, isIncluded]);
+    // The search field shows a keystroke before the rows are rendered for it.
+    const deferredCriteria = useDeferredValue(criteria);
 
     return (
         <>
@@ -37,7 +39,7 @@ export default function ChartBrowser() {
                 filter={filter}
                 onChange={setFilter}
             />
-            <ChartList criteria={criteria} />
+            <ChartList criteria={deferredCriteria} />
         </>
     );
 }

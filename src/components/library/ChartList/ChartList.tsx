@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import ConfirmDialog from '@/components/ui/ConfirmDialog/ConfirmDialog';
@@ -15,7 +15,7 @@ interface ChartListProps {
 }
 
 /** The swipeable rows, with the menu and the confirmation that they open. */
-export default function ChartList({ criteria }: ChartListProps) {
+function ChartList({ criteria }: ChartListProps) {
     const { runAction, dialogProps } = useChartActions();
     const [menuProfile, setMenuProfile] = useState<ChartProfile | null>(null);
     const swipedRow = useRef<SwipeableMethods>(null);
@@ -60,3 +60,5 @@ export default function ChartList({ criteria }: ChartListProps) {
         </>
     );
 }
+
+export default memo(ChartList);

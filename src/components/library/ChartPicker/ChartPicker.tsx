@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import SearchField from '@/components/ui/SearchField/SearchField';
@@ -24,6 +24,7 @@ export default function ChartPicker({ excludedId, onSelect }: ChartPickerProps) 
         () => ({ query, sort, isIncluded: ({ id }) => id !== excludedId }),
         [query, sort, excludedId],
     );
+    const deferredCriteria = useDeferredValue(criteria);
 
     return (
         <>
@@ -31,7 +32,7 @@ export default function ChartPicker({ excludedId, onSelect }: ChartPickerProps) 
                 <SearchField query={query} onChangeQuery={setQuery} placeholder={t('searchPlaceholder')} />
             </View>
             <ChartResultList
-                criteria={criteria}
+                criteria={deferredCriteria}
                 renderResult={(result) => (
                     <Touchable onPress={() => onSelect(result.entry.profile)} style={styles.row}>
                         <ChartSummary {...result} />

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, type StyleProp, type ViewStyle } from 'react-native';
 import EmptyState from '@/components/ui/EmptyState/EmptyState';
@@ -19,22 +19,21 @@ interface ChartResultListProps {
 export default function ChartResultList({ criteria, renderResult, contentStyle }: ChartResultListProps) {
     const { t } = useTranslation('library');
     const listRef = useRef<FlatList<ChartResult>>(null);
-    // The search field shows a keystroke before the rows are rendered for it.
-    const deferredCriteria = useDeferredValue(criteria);
-    const { results, loadNextPage, isLoading } = useChartResults(deferredCriteria);
+    const { results, loadNextPage, isLoading } = useChartResults(criteria);
 
     useEffect(() => {
         listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }, [deferredCriteria]);
+    }, [criteria]);
 
     return (
         <FlatList
             ref={listRef}
             data={results}
-            keyExtractor={({ entry }) => entry.profile.id}
+            // Index keys reuse the mounted rows for each new set of results.
+            keyExtractor={(_result, index) => String(index)}
             renderItem={({ item }) => renderResult(item)}
             onEndReached={loadNextPage}
-            onEndReachedThreshold={1}
+            onEndReachedThreshold={0.5}
             windowSize={WINDOW_SIZE}
             keyboardShouldPersistTaps="handled"
             onScrollBeginDrag={Keyboard.dismiss}

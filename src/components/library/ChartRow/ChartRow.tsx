@@ -1,21 +1,15 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import AppText from '@/components/ui/AppText/AppText';
 import Icon from '@/components/ui/Icon/Icon';
 import type { ChartAction } from '@/hooks/useChartActions';
 import type { ChartResult } from '@/hooks/useChartResults';
-import { Colors, Sizes } from '@/Theme';
+import { Sizes } from '@/Theme';
 import type { ChartProfile } from '@/types/chartProfile';
 import ChartSummary from '../ChartSummary/ChartSummary';
 import RowButton from '@/components/ui/RowButton/RowButton';
+import SwipeActions from '../SwipeActions/SwipeActions';
 import { styles } from './ChartRow.styles';
-
-const SWIPE_ACTIONS = [
-    { action: 'edit', icon: 'create-outline', color: Colors.text },
-    { action: 'delete', icon: 'trash-outline', color: Colors.onAccent },
-] as const;
 
 interface ChartRowProps extends ChartResult {
     onAction: (action: ChartAction, profile: ChartProfile) => void;
@@ -25,44 +19,35 @@ interface ChartRowProps extends ChartResult {
 }
 
 function ChartRow({ entry, noteExcerpt, onAction, onOpenMenu, onActivate }: ChartRowProps) {
-    const { t } = useTranslation(['library', 'common']);
+    const { t } = useTranslation('library');
     const swipeableRef = useRef<SwipeableMethods>(null);
-    // The actions are mounted only when revealed, so that screen readers do not stop on covered buttons.
     const [isRevealed, setIsRevealed] = useState(false);
     const { profile } = entry;
 
-    function handleSwipeStart() {
-        setIsRevealed(true);
-        onActivate(swipeableRef.current);
-    }
+    // The list reuses a row for another chart, which must not inherit an open swipe.
+    useEffect(() => onActivate(null), [onActivate, profile.id]);
 
-    function handleAction(action: ChartAction) {
-        onActivate(null);
-        onAction(action, profile);
-    }
+    const handleAction = useCallback(
+        (action: ChartAction) => {
+            onActivate(null);
+            onAction(action, profile);
+        },
+        [onAction, onActivate, profile],
+    );
 
     function handleOpenMenu() {
         onActivate(null);
         onOpenMenu(profile);
     }
 
-    const renderActions = () => (
-        <View style={styles.actions}>
-            {isRevealed &&
-                SWIPE_ACTIONS.map(({ action, icon, color }) => (
-                    <RowButton
-                        key={action}
-                        onPress={() => handleAction(action)}
-                        style={[styles.action, styles[action]]}
-                    >
-                        <Icon name={icon} color={color} />
-                        <AppText isBold isDense style={{ color }}>
-                            {t(`common:${action}`)}
-                        </AppText>
-                    </RowButton>
-                ))}
-        </View>
-    );
+    // The swipeable rebuilds its gestures when a callback changes, so these do not depend on a closed row's chart.
+    const handleRevealedAction = isRevealed ? handleAction : null;
+    const renderActions = useCallback(() => <SwipeActions onAction={handleRevealedAction} />, [handleRevealedAction]);
+    const handleSwipeClose = useCallback(() => setIsRevealed(false), []);
+    const handleSwipeStart = useCallback(() => {
+        setIsRevealed(true);
+        onActivate(swipeableRef.current);
+    }, [onActivate]);
 
     return (
         <ReanimatedSwipeable
@@ -70,7 +55,7 @@ function ChartRow({ entry, noteExcerpt, onAction, onOpenMenu, onActivate }: Char
             renderRightActions={renderActions}
             overshootRight={false}
             onSwipeableOpenStartDrag={handleSwipeStart}
-            onSwipeableClose={() => setIsRevealed(false)}
+            onSwipeableClose={handleSwipeClose}
             containerStyle={styles.container}
             childrenContainerStyle={styles.card}
         >

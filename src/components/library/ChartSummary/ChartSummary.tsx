@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import PillarTiles from '@/components/terms/PillarTiles/PillarTiles';
@@ -15,7 +16,7 @@ const SEPARATOR = '\u00A0· ';
 type ChartSummaryProps = ChartResult;
 
 /** The content of a row: name, birth, gender and day pillar. */
-export default function ChartSummary({ entry: { profile, dayPillar }, noteExcerpt }: ChartSummaryProps) {
+function ChartSummary({ entry: { profile, dayPillar }, noteExcerpt }: ChartSummaryProps) {
     const { t } = useTranslation(['library', 'common']);
     const date = t(`row.${profile.calendarType}`, { date: profile.birthDate });
     const birth = profile.birthTime === null ? [date, t('row.hourUnknown')] : [`${date} ${profile.birthTime}`];
@@ -47,3 +48,5 @@ export default function ChartSummary({ entry: { profile, dayPillar }, noteExcerp
         </View>
     );
 }
+
+export default memo(ChartSummary);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Chip from '@/components/ui/Chip/Chip';
@@ -14,7 +15,7 @@ interface FilterPillsProps {
     onChange: (filter: ChartFilter) => void;
 }
 
-export default function FilterPills({ chartCount, groups, hasFavourites, filter, onChange }: FilterPillsProps) {
+function FilterPills({ chartCount, groups, hasFavourites, filter, onChange }: FilterPillsProps) {
     const { t } = useTranslation('library');
 
     const renderPill = (value: ChartFilter, label: string, icon?: IconName) => (
@@ -43,3 +44,5 @@ export default function FilterPills({ chartCount, groups, hasFavourites, filter,
         </View>
     );
 }
+
+export default memo(FilterPills);

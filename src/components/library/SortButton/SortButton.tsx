@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import RadioList from '@/components/ui/RadioList/RadioList';
@@ -8,7 +8,7 @@ import SheetBody from '@/components/ui/SheetBody/SheetBody';
 import { useSaveSettings, useSetting } from '@/hooks/useSettings';
 import { CHART_SORTS, type ChartSort } from '@/types/settings';
 
-export default function SortButton() {
+function SortButton() {
     const { t } = useTranslation('library');
     const sort = useSetting('chartSort');
     const saveSettings = useSaveSettings();
@@ -40,3 +40,5 @@ export default function SortButton() {
         </>
     );
 }
+
+export default memo(SortButton);
