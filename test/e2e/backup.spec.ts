@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { createId, createNote, createProfile, generateNotes, generateProfiles } from '../support/sampleCharts';
 import { expectChartNames, searchCharts } from './support/chartList';
+import { importCharts } from './support/importCharts';
 import { seedCharts } from './support/seedCharts';
 
 async function exportCharts(page): Promise<string> {
@@ -9,15 +10,6 @@ async function exportCharts(page): Promise<string> {
     const download = page.waitForEvent('download');
     await page.getByRole('button', { name: 'Export charts' }).click();
     return readFile(await (await download).path(), 'utf8');
-}
-
-async function importCharts(page, content) {
-    await page.goto('/settings');
-    const fileChooser = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name: 'Import charts' }).click();
-    await (
-        await fileChooser
-    ).setFiles({ name: 'charts.json', mimeType: 'application/json', buffer: Buffer.from(content) });
 }
 
 test('an import reports added, skipped and invalid charts, with the reason', async ({ page }) => {

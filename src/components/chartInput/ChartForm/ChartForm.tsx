@@ -27,6 +27,15 @@ import { styles } from './ChartForm.styles';
 
 const FIELD_ORDER = ['name', 'gender', 'birthDate', 'birthTime', 'longitude', 'timeZone'] as const;
 
+const TERM_KEYS = [
+    'time.lunarCalendar',
+    'time.leapMonth',
+    'time.hourUnknown',
+    'time.correctedTime',
+    'time.trueSolarTime',
+    'time.ratHour',
+] as const;
+
 interface ChartFormProps {
     initialValues: ChartFormValues;
     /** The chart being edited; omitted for a new chart. */
@@ -85,7 +94,7 @@ export default function ChartForm({ initialValues, profile }: ChartFormProps) {
                             render={({ field }) => <RatHourRuleField value={field.value} onChange={field.onChange} />}
                         />
                     </Card>
-                    <FormTerms />
+                    <FormTerms termKeys={TERM_KEYS} />
                 </FormBody>
             </FormProvider>
             <View style={styles.footer}>

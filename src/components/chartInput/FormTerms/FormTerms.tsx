@@ -4,22 +4,18 @@ import ChipGroup from '@/components/ui/ChipGroup/ChipGroup';
 import Field from '@/components/ui/Field/Field';
 import type { GlossaryKey } from '@/types/glossary';
 
-const TERM_KEYS: GlossaryKey[] = [
-    'time.lunarCalendar',
-    'time.leapMonth',
-    'time.hourUnknown',
-    'time.correctedTime',
-    'time.trueSolarTime',
-    'time.ratHour',
-];
+interface FormTermsProps {
+    termKeys: readonly GlossaryKey[];
+}
 
-export default function FormTerms() {
+/** Links to the explanations of terms that label controls, where a press would change the value. */
+export default function FormTerms({ termKeys }: FormTermsProps) {
     const { t } = useTranslation('chartInput');
 
     return (
         <Field label={t('terms')}>
             <ChipGroup>
-                {TERM_KEYS.map((key) => (
+                {termKeys.map((key) => (
                     <TermChip key={key} concept={{ key }} />
                 ))}
             </ChipGroup>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Colors, Radii, Sizes, Spacing } from '@/Theme';
+import { Colors, Radii, Spacing } from '@/Theme';
 
 export const styles = StyleSheet.create({
     actions: { width: 156, flexDirection: 'row', gap: Spacing.small, paddingLeft: Spacing.small },

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import FormTerms from '@/components/chartInput/FormTerms/FormTerms';
 import AppText from '@/components/ui/AppText/AppText';
 import Card from '@/components/ui/Card/Card';
 import SwitchRow from '@/components/ui/SwitchRow/SwitchRow';
@@ -21,6 +22,7 @@ export default function NewChartSettings() {
             />
             <RatHourRuleField value={ratHourRule} onChange={(value) => saveSettings({ ratHourRule: value })} />
             <AppText tone="secondary">{t('newCharts.note')}</AppText>
+            <FormTerms termKeys={['time.trueSolarTime', 'time.ratHour']} />
         </Card>
     );
 }

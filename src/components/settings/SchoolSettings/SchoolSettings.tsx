@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import FormTerms from '@/components/chartInput/FormTerms/FormTerms';
 import AppText from '@/components/ui/AppText/AppText';
 import Card from '@/components/ui/Card/Card';
 import Segments from '@/components/ui/Segments/Segments';
@@ -25,6 +26,7 @@ export default function SchoolSettings() {
                 onChange={(value) => saveSettings({ ageCounting: value })}
             />
             <AppText tone="secondary">{t('schools.note')}</AppText>
+            <FormTerms termKeys={['basics.twelveStars', 'luck.ageCounting']} />
         </Card>
     );
 }
