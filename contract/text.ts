@@ -6,7 +6,8 @@ const UNSTORABLE_CHARACTER = /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uD
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 // The limit of Unicode's stream-safe text format (UAX #15). NFKC turns U+FF9E and U+FF9F into combining marks.
-const LONG_COMBINING_SEQUENCE = /[\p{M}\uFF9E\uFF9F]{31}/u;
+// The lookahead skips Latin letters and hangul, because Hermes tests the ranges of \p{M} one by one.
+const LONG_COMBINING_SEQUENCE = /(?![ -~가-힣])[\p{M}\uFF9E\uFF9F]{31}/u;
 
 /** The base of every schema that normalizes, because sorting a sequence of combining marks takes quadratic time. */
 export const normalizableStringSchema = z.string().superRefine((text, context) => {

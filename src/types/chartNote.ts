@@ -4,8 +4,7 @@ import { createSavedTextSchema } from './savedText';
 
 export const NOTE_LENGTH = { min: 1, max: 2000 };
 
-/** Checks a record on read. */
-export const storedChartNoteSchema = z.object({
+const baseSchema = z.object({
     id: z.guid(),
     chartId: z.guid(),
     /** The day that the note is about, as `YYYY-MM-DD`. */
@@ -15,9 +14,12 @@ export const storedChartNoteSchema = z.object({
     updatedAt: z.iso.datetime(),
 });
 
+/** Checks a record on read. */
+export const storedChartNoteSchema = z.compile(baseSchema);
+
 /** Checks and normalises a note on write. */
-export const chartNoteSchema = storedChartNoteSchema.extend({
-    text: createSavedTextSchema(NOTE_LENGTH, normalizeMultilineText),
-});
+export const chartNoteSchema = z.compile(
+    baseSchema.extend({ text: createSavedTextSchema(NOTE_LENGTH, normalizeMultilineText) }),
+);
 
 export type ChartNote = z.infer<typeof storedChartNoteSchema>;

@@ -9,8 +9,7 @@ export const GROUP_LENGTH = { min: 1, max: 20 };
 export const chartNameSchema = createSavedTextSchema(NAME_LENGTH, normalizeSingleLineText);
 export const groupSchema = createSavedTextSchema(GROUP_LENGTH, normalizeSingleLineText);
 
-/** Checks a record on read. It skips the text normalisation, which is slow and was applied on write. */
-export const storedChartProfileSchema = z
+const baseSchema = z
     .object({
         id: z.guid(),
         name: z.string().min(1),
@@ -39,10 +38,12 @@ export const storedChartProfileSchema = z
         }
     });
 
+/** Checks a record on read. It skips the text normalisation, which is slow and was applied on write. */
+export const storedChartProfileSchema = z.compile(baseSchema);
+
 /** Checks and normalises a profile on write. */
-export const chartProfileSchema = storedChartProfileSchema.safeExtend({
-    name: chartNameSchema,
-    group: groupSchema.optional(),
-});
+export const chartProfileSchema = z.compile(
+    baseSchema.safeExtend({ name: chartNameSchema, group: groupSchema.optional() }),
+);
 
 export type ChartProfile = z.infer<typeof storedChartProfileSchema>;
