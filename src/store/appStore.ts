@@ -1,5 +1,6 @@
 import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '@/services/Services';
+import { anonymousApi } from './anonymousApi';
 import { backendApi } from './backendApi';
 import { chartsSlice, loadCharts } from './chartsSlice';
 import { createSessionMiddleware } from './community/sessionMiddleware';
@@ -12,6 +13,7 @@ import { loadSettings, settingsSlice } from './settingsSlice';
 
 const rootReducer = combineSlices(
     chartsSlice,
+    anonymousApi,
     backendApi,
     conceptSlice,
     holidaysSlice,
@@ -30,7 +32,7 @@ export function createAppStore(services: Services) {
                 // Both development checks traverse the whole state, which holds thousands of charts, on every action.
                 immutableCheck: false,
                 serializableCheck: false,
-            }).concat(backendApi.middleware, createSessionMiddleware(services)),
+            }).concat(anonymousApi.middleware, backendApi.middleware, createSessionMiddleware(services)),
     });
     void store.dispatch(loadSettings());
     void store.dispatch(loadCharts());

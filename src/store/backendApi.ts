@@ -1,40 +1,31 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import { BackendError, hasErrorCode } from '@/services/backend/BackendError';
-import { type BackendRequest, requestBackend } from '@/services/backend/requestBackend';
+import { type BackendError, hasErrorCode } from '@/services/backend/BackendError';
+import type { BackendRequest } from '@/services/backend/requestBackend';
 import type { Services } from '@/services/Services';
 import { expireToken, type SessionState } from './community/sessionSlice';
+import { queryBackend } from './queryBackend';
 
-interface BackendQuery extends BackendRequest {
-    /** Omits the session token. Set it on every request whose response does not depend on the member. */
-    isAnonymous?: boolean;
-}
-
-const queryBackend: BaseQueryFn<BackendQuery, unknown, BackendError> = async (
+const queryWithToken: BaseQueryFn<BackendRequest, unknown, BackendError> = async (
     request,
     { dispatch, getState, extra },
 ) => {
-    const { backendUrl, network } = extra as Services;
     const { session } = getState() as { session: SessionState };
-    const token = request.isAnonymous ? null : (session.current?.token ?? null);
-    try {
-        // RTK Query treats `undefined` data as a malformed result, so an empty response becomes `null`.
-        return { data: (await requestBackend({ baseUrl: backendUrl, token }, request)) ?? null };
-    } catch (error) {
-        if (token !== null && hasErrorCode(error, 'signInRequired')) {
-            dispatch(expireToken(token));
-        }
-        // Checked only after a failure, so that a wrong report from the system never blocks a request.
-        const isOffline = hasErrorCode(error, 'unreachable', 'timeout') && !(await network.isConnected());
-        return { error: isOffline ? new BackendError('offline') : (error as BackendError) };
+    const token = session.current?.token ?? null;
+    const result = await queryBackend(extra as Services, token, request);
+    if (token !== null && hasErrorCode(result.error, 'signInRequired')) {
+        dispatch(expireToken(token));
     }
+    return result;
 };
 
 export const CACHE_TAGS = ['Member', 'Passkeys', 'Blocks', 'Feed', 'Thread', 'Moderation'] as const;
 
-/** Each area adds its endpoints with `backendApi.injectEndpoints`; a `query` returns a `BackendQuery`. */
+/** For endpoints that depend on the member. A change of session aborts their requests and empties their cache. */
 export const backendApi = createApi({
     reducerPath: 'backend',
-    baseQuery: queryBackend,
+    baseQuery: queryWithToken,
     tagTypes: CACHE_TAGS,
+    // By default, one slow request would delay the refetch of every list after a write.
+    invalidationBehavior: 'immediately',
     endpoints: () => ({}),
 });

@@ -9,13 +9,13 @@ import {
     isWithinRetryDelay,
     storedHolidayFailure,
 } from '@/services/holidays/holidayCache';
+import { anonymousApi } from './anonymousApi';
 import type { AppThunk } from './appStore';
-import { backendApi } from './backendApi';
 
-const holidaysApi = backendApi.injectEndpoints({
+const holidaysApi = anonymousApi.injectEndpoints({
     endpoints: (build) => ({
         getHolidays: build.query<Holiday[], HolidayQuery>({
-            query: (params) => ({ path: '/holidays', params, responseSchema: holidayListSchema, isAnonymous: true }),
+            query: (params) => ({ path: '/holidays', params, responseSchema: holidayListSchema }),
         }),
     }),
 });

@@ -2,10 +2,10 @@ import { type EmailCodeRequest, type EmailVerifyRequest, type Session, sessionSc
 import { emptyResponseSchema } from '@contract/common';
 import { type PasskeyAssertion, type PasskeyRequestOptions, passkeyRequestOptionsSchema } from '@contract/passkeys';
 import type { z } from 'zod';
-import { backendApi } from '../backendApi';
+import { anonymousApi } from '../anonymousApi';
 
 function createSignInRequest(path: string, responseSchema: z.ZodType, body?: unknown) {
-    return { method: 'POST', path, body, responseSchema, isAnonymous: true } as const;
+    return { method: 'POST', path, body, responseSchema } as const;
 }
 
 export const {
@@ -13,7 +13,7 @@ export const {
     useVerifyCodeMutation,
     useStartPasskeySignInMutation,
     useVerifyPasskeyMutation,
-} = backendApi.injectEndpoints({
+} = anonymousApi.injectEndpoints({
     endpoints: (build) => ({
         requestCode: build.mutation<null, EmailCodeRequest>({
             query: (body) => createSignInRequest('/auth/email/request', emptyResponseSchema, body),

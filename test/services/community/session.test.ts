@@ -1,30 +1,41 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { BackendError } from '@/services/backend/BackendError';
 import { requestBackend } from '@/services/backend/requestBackend';
+import { anonymousApi } from '@/store/anonymousApi';
 import { backendApi } from '@/store/backendApi';
-import { sessionSlice, startSession } from '@/store/community/sessionSlice';
+import { createSessionMiddleware } from '@/store/community/sessionMiddleware';
+import { endSession, restoreSession, sessionSlice, startSession } from '@/store/community/sessionSlice';
 import { loadSession } from '@/store/community/sessionThunks';
+import { loadHolidays, holidaysSlice } from '@/store/holidaysSlice';
+import { createMemoryTokenStorage } from '../../app/support/createMemoryTokenStorage';
 import { createMemoryStorage } from '../../support/createMemoryStorage';
 
 jest.mock('@/services/backend/requestBackend');
+// RTK Query's cache expiry timers would keep the process alive.
+jest.useFakeTimers();
 
 const { sendRequest } = backendApi.injectEndpoints({
     endpoints: (build) => ({ sendRequest: build.mutation({ query: (request) => request }) }),
 }).endpoints;
 
-function createStore(services = {}) {
+const HOLIDAY_QUERY = { country: 'KR', year: 2024, language: 'en' };
+
+function createStore(serviceOverrides = {}) {
+    const services = { storage: createMemoryStorage(), tokenStorage: createMemoryTokenStorage(), ...serviceOverrides };
     return configureStore({
-        reducer: { session: sessionSlice.reducer, backend: backendApi.reducer },
+        reducer: combineSlices(anonymousApi, backendApi, holidaysSlice, sessionSlice),
         middleware: (getDefaultMiddleware) =>
             getDefaultMiddleware({ thunk: { extraArgument: services }, serializableCheck: false }).concat(
+                anonymousApi.middleware,
                 backendApi.middleware,
+                createSessionMiddleware(services),
             ),
     });
 }
 
 function createSignedInStore() {
     const store = createStore();
-    store.dispatch(startSession({ token: 'first', member: {} }));
+    store.dispatch(restoreSession({ token: 'first', member: {} }));
     return store;
 }
 
@@ -49,14 +60,27 @@ test('a 401 for an earlier token keeps the newer session', async () => {
     expect(store.getState().session).toMatchObject({ current: { token: 'second' }, isSignInDue: false });
 });
 
-test('an anonymous request carries no token', async () => {
-    await createSignedInStore().dispatch(sendRequest.initiate({ isAnonymous: true }));
+test('a holidays request carries no token', async () => {
+    await createSignedInStore().dispatch(loadHolidays(HOLIDAY_QUERY));
 
-    expect(requestBackend.mock.lastCall[0].token).toBeNull();
+    expect(requestBackend.mock.lastCall).toMatchObject([{ token: null }, { path: '/holidays' }]);
+});
+
+test('signing out does not abort a holidays request', async () => {
+    const store = createSignedInStore();
+    const holidays = [{ country: 'KR', date: '2024-05-05', title: "Children's Day" }];
+    requestBackend.mockImplementationOnce(async () => {
+        store.dispatch(endSession());
+        return holidays;
+    });
+
+    await store.dispatch(loadHolidays(HOLIDAY_QUERY));
+
+    expect(JSON.stringify(store.getState().holidays)).toContain("Children's Day");
 });
 
 test('a token left in the keychain by an earlier install is not a session', async () => {
-    const store = createStore({ storage: createMemoryStorage(), tokenStorage: { read: async () => 'first' } });
+    const store = createStore({ tokenStorage: { read: async () => 'first' } });
 
     await store.dispatch(loadSession());
 
