@@ -32,14 +32,18 @@ export function usePostForm({ restoredDraft, saveDraft }: DraftStore<PostDraft>,
     const mayBePublished = wasSent && !formState.isSubmitting;
     const { currentData: publishedPost } = useGetPostQuery(mayBePublished ? draftId : skipToken, REFETCH_OPTIONS);
 
-    useEffect(
-        () =>
-            subscribe({
-                formState: { values: true },
-                callback: ({ values }) => saveDraft(isDraftEmpty(values) ? null : values),
-            }),
-        [saveDraft, subscribe],
-    );
+    useEffect(() => {
+        function handleChange({ values }: { values: PostDraft }) {
+            if (values.wasSent && values.title === '' && values.body === '') {
+                // The member is starting over. Under the sent id, the next text would overwrite a published post.
+                setValue('wasSent', false);
+                setValue('id', randomUUID());
+            } else {
+                saveDraft(isDraftEmpty(values) ? null : values);
+            }
+        }
+        return subscribe({ formState: { values: true }, callback: handleChange });
+    }, [saveDraft, setValue, subscribe]);
 
     function renewId(): string {
         const id = randomUUID();

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { createDraftWriter } from '@/services/community/draftWriter';
 import { defineStoredDraft } from '@/services/community/storedDrafts';
 import { useServices } from '../useServices';
 
@@ -20,28 +21,26 @@ export function useStoredDraft<Draft>(
     const { t } = useTranslation('community');
     const { storage, showToast } = useServices();
     const [draftStore, setDraftStore] = useState<DraftStore<Draft> | null>(null);
-    const failureMessage = t('draft.saveFailed');
+    const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
     useEffect(() => {
         const storedDraft = defineStoredDraft(memberId, draftKey, schema);
-        let hasReportedFailure = false;
-
-        function saveDraft(draft: Draft | null) {
-            const operation = draft === null ? storedDraft.remove(storage) : storedDraft.write(storage, draft);
-            operation.catch(() => {
-                // Every keystroke saves, so only the first failure is shown.
-                if (!hasReportedFailure) {
-                    hasReportedFailure = true;
-                    showToast(failureMessage);
-                }
-            });
-        }
+        const writer = createDraftWriter(storage, storedDraft);
+        const saveDraft = (draft: Draft | null) => writer.save(draft).catch(() => setHasSaveFailed(true));
 
         void storedDraft
             .read(storage)
             .catch(() => null)
             .then((restoredDraft) => setDraftStore({ restoredDraft, saveDraft }));
-    }, [draftKey, failureMessage, memberId, schema, showToast, storage]);
+        return writer.close;
+    }, [draftKey, memberId, schema, storage]);
+
+    // Every keystroke saves, so only the first failure is shown.
+    useEffect(() => {
+        if (hasSaveFailed) {
+            showToast(t('draft.saveFailed'));
+        }
+    }, [hasSaveFailed, showToast, t]);
 
     return draftStore;
 }

@@ -12,16 +12,23 @@ interface DraftRequests<Content> {
  * `idConflict` means that an earlier attempt succeeded and the text has changed since, so the change is sent as an
  * edit. If the author has deleted that earlier copy, the draft is published under a new id.
  */
-export function publishDraft<Content>(
+export async function publishDraft<Content>(
     draftId: string,
     { create, update, renewId }: DraftRequests<Content>,
 ): Promise<Content> {
-    const updateExisting = () =>
-        update(draftId).catch((error) =>
-            hasErrorCode(error, 'contentDeleted') ? create(renewId()) : Promise.reject(error),
-        );
-
-    return create(draftId).catch((error) =>
-        hasErrorCode(error, 'idConflict') ? updateExisting() : Promise.reject(error),
-    );
+    try {
+        return await create(draftId);
+    } catch (error) {
+        if (!hasErrorCode(error, 'idConflict')) {
+            throw error;
+        }
+    }
+    try {
+        return await update(draftId);
+    } catch (error) {
+        if (!hasErrorCode(error, 'contentDeleted')) {
+            throw error;
+        }
+    }
+    return create(renewId());
 }
