@@ -71,6 +71,19 @@ test('a nickname in use is reported as taken', async ({ page }) => {
     await expect(page.getByRole('alert')).toHaveText('That nickname is taken.');
 });
 
+test('a sign-up abandoned at the nickname resumes there, and still offers a passkey', async ({ page }) => {
+    await page.goto('/sign-in');
+    await enterEmailCode(page, generateEmail());
+    await clickButton(page, 'Back');
+
+    await clickButton(page, 'Compose');
+    await getField(page, 'Nickname').fill(generateName('Example '));
+    await clickButton(page, 'Save nickname');
+    await clickButton(page, 'Not now');
+
+    await expect(page.getByRole('heading', { name: 'New Post' })).toBeVisible();
+});
+
 test('signing out revokes the token', async ({ page }) => {
     const verification = page.waitForResponse(`${SERVER_URL}/auth/email/verify`);
     await signIn(page, await createMember());

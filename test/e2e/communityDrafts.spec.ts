@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
-import { createMember, createPost, listBodies, runSql, SERVER_URL } from './support/communityApi';
+import { requireSuccess } from '../support/apiClient';
+import { createMember, expireSessions, listBodies, SERVER_URL } from './support/communityApi';
 import {
     chooseMenuItem,
     clickButton,
@@ -9,6 +10,8 @@ import {
     expectStatus,
     fillPost,
     getField,
+    openOwnPost,
+    pauseNextRequest,
     signIn,
 } from './support/communityPage';
 
@@ -20,17 +23,9 @@ async function startDraft(page: Page) {
     return member;
 }
 
-async function openOwnPost(page: Page) {
-    const member = await createMember();
-    const post = await createPost(member);
-    await signIn(page, member);
-    await page.goto(`/community/post/${post.id}`);
-    return { member, post };
-}
-
 async function publishWithExpiredSession(page: Page) {
     const member = await startDraft(page);
-    await runSql("update sessions set expires_at = now() - interval '1 minute' where member_id = $1", [member.id]);
+    await expireSessions(member);
     await clickButton(page, 'Publish');
     await expectStatus(page, 'Your session has ended');
     return member;
@@ -104,6 +99,31 @@ test('an expired session leads to Sign In and back to the draft', async ({ page 
     expect(await listBodies('posts', member)).toEqual(['Draft text']);
 });
 
+test('an expired session leads back to an unsaved edit', async ({ page }) => {
+    const { member } = await openOwnPost(page);
+    await chooseMenuItem(page, 'Post options', 'Edit');
+    await getField(page, 'Body').fill('Corrected text');
+    await expireSessions(member);
+    await clickButton(page, 'Save');
+
+    await enterEmailCode(page, member.email);
+    await clickButton(page, 'Save');
+
+    await expect(page.getByRole('article')).toContainText('Corrected text');
+});
+
+test('an expired session leads back to an unsent comment', async ({ page }) => {
+    const { member } = await openOwnPost(page);
+    await expect(page.getByText('No comments yet.')).toBeVisible();
+    await getField(page, 'Write a comment').fill('Draft comment');
+    await expireSessions(member);
+    await clickButton(page, 'Send comment');
+
+    await enterEmailCode(page, member.email);
+
+    await expect(getField(page, 'Write a comment')).toHaveValue('Draft comment');
+});
+
 test('another member who signs in after an expired session does not see its draft', async ({ page }) => {
     await publishWithExpiredSession(page);
 
@@ -165,4 +185,40 @@ test('a request without a response times out and leaves the form filled', async 
 
     await expect(page.getByRole('alert')).toContainText('took too long', { timeout: 30_000 });
     await expect(getField(page, 'Body')).toHaveValue('Draft text');
+});
+
+test('emptying the form after a lost response starts a separate post', async ({ page }) => {
+    const member = await publishWithLostResponse(page);
+
+    await fillPost(page, '', '');
+    await fillPost(page, 'Second title', 'Second text');
+    await publishPost(page);
+
+    expect(await listBodies('posts', member)).toEqual(['Draft text', 'Second text']);
+});
+
+test('a late response keeps the text typed after the form was reopened', async ({ page }) => {
+    await startDraft(page);
+    const resumeRequest = await pauseNextRequest(page, `${SERVER_URL}/posts`);
+    await clickButton(page, 'Publish');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Compose');
+    await getField(page, 'Body').fill('Later text');
+
+    resumeRequest();
+    await expectStatus(page, 'This draft was published');
+    await page.reload();
+
+    await expect(getField(page, 'Body')).toHaveValue('Later text');
+});
+
+test('a comment on a post that was deleted meanwhile stays in the box', async ({ page }) => {
+    const { member, post } = await openOwnPost(page);
+    await getField(page, 'Write a comment').fill('Draft comment');
+    await requireSuccess(member.delete(`/posts/${post.id}`));
+
+    await clickButton(page, 'Send comment');
+
+    await expectStatus(page, 'This post takes no new comments.');
+    await expect(getField(page, 'Write a comment')).toHaveValue('Draft comment');
 });

@@ -1,7 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
-import { requireSuccess } from '../support/apiClient';
 import { createProfile } from '../support/sampleCharts';
-import { createMember, createPost, listBodies, runSql, SERVER_URL } from './support/communityApi';
+import { createComment, createMember, createPost, listBodies, runSql, SERVER_URL } from './support/communityApi';
 import {
     chooseMenuItem,
     clickButton,
@@ -25,7 +24,7 @@ const PILLARS = {
 async function openOwnThread(page: Page) {
     const author = await createMember();
     const post = await createPost(author);
-    await requireSuccess(author.post(`/posts/${post.id}/comments`, { body: 'Original comment' }));
+    await createComment(author, post.id, 'Original comment');
     await signIn(page, author);
     await page.goto(`/community/post/${post.id}`);
     return post;
@@ -114,7 +113,7 @@ test('a new comment at the end of a long thread is scrolled into view', async ({
     const member = await createMember();
     const post = await createPost(member);
     for (let index = 0; index < 25; index += 1) {
-        await requireSuccess(member.post(`/posts/${post.id}/comments`, { body: `Comment ${index}` }));
+        await createComment(member, post.id, `Comment ${index}`);
     }
     await signIn(page, member);
     await page.goto(`/community/post/${post.id}`);

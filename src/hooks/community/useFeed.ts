@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { listFrequentTags } from '@/services/community/feedTags';
-import { useGetFeedInfiniteQuery, useGetStoredFeedQuery } from '@/store/community/postsApi';
+import { useGetFeedInfiniteQuery, useGetStoredFeedQuery } from '@/store/community/feedApi';
 import { usePagedItems } from './usePagedItems';
 import { REFETCH_OPTIONS } from './useRefetch';
 

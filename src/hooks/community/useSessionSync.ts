@@ -1,7 +1,7 @@
 import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { useGetMemberQuery } from '@/store/community/accountApi';
-import { acknowledgeExpiry, updateMember } from '@/store/community/sessionSlice';
+import { acknowledgeExpiry } from '@/store/community/sessionSlice';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { REFETCH_OPTIONS } from './useRefetch';
 import { useMember } from './useSession';
@@ -15,13 +15,7 @@ export function useSessionSync(): void {
     const router = useRouter();
     const isGuest = useMember() === null;
     const isSignInDue = useAppSelector((state) => state.session.isSignInDue);
-    const { currentData: fetchedMember } = useGetMemberQuery(undefined, { ...REFETCH_OPTIONS, skip: isGuest });
-
-    useEffect(() => {
-        if (fetchedMember) {
-            dispatch(updateMember(fetchedMember));
-        }
-    }, [dispatch, fetchedMember]);
+    useGetMemberQuery(undefined, { ...REFETCH_OPTIONS, skip: isGuest });
 
     useFocusEffect(
         useCallback(() => {

@@ -10,7 +10,10 @@ import {
     passkeySchema,
 } from '@contract/passkeys';
 import { backendApi } from '../backendApi';
-import { createActionRequest } from './endpointOptions';
+import { createActionRequest, dispatchOnSuccess } from './endpointOptions';
+import { updateMember } from './sessionSlice';
+
+const updateSessionMember = dispatchOnSuccess((member: Member) => (dispatch) => dispatch(updateMember(member)));
 
 export const {
     useGetMemberQuery,
@@ -27,10 +30,12 @@ export const {
         getMember: build.query<Member, void>({
             query: () => ({ path: '/me', responseSchema: memberSchema }),
             providesTags: ['Member'],
+            onQueryStarted: updateSessionMember,
         }),
         setNickname: build.mutation<Member, NicknameRequest>({
             query: (body) => ({ method: 'PUT', path: '/me/nickname', body, responseSchema: memberSchema }),
             invalidatesTags: ['Member', 'Feed', 'Thread'],
+            onQueryStarted: updateSessionMember,
         }),
         deleteAccount: build.mutation<null, void>({
             query: () => createActionRequest('DELETE', '/me'),

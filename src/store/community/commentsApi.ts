@@ -1,15 +1,12 @@
 import { type Comment, commentPageSchema, commentSchema } from '@contract/comments';
 import type { Page } from '@contract/paging';
+import { includesItem, replaceItem } from '@/services/community/pages';
 import type { CommentDraft } from '@/types/drafts';
+import type { AppThunk } from '../appStore';
 import { backendApi } from '../backendApi';
-import { CURSOR_PAGING, invalidateAfterWrite } from './endpointOptions';
+import { CURSOR_PAGING, dispatchOnSuccess, invalidateAfterWrite } from './endpointOptions';
 
-export const {
-    useListCommentsInfiniteQuery,
-    useCreateCommentMutation,
-    useUpdateCommentMutation,
-    useDeleteCommentMutation,
-} = backendApi.injectEndpoints({
+const commentsApi = backendApi.injectEndpoints({
     endpoints: (build) => ({
         listComments: build.infiniteQuery<Page<Comment>, string, string>({
             infiniteQueryOptions: CURSOR_PAGING,
@@ -28,6 +25,7 @@ export const {
                 responseSchema: commentSchema,
             }),
             invalidatesTags: invalidateAfterWrite('Feed', 'Thread'),
+            onQueryStarted: dispatchOnSuccess(cacheComment),
         }),
         updateComment: build.mutation<Comment, CommentDraft>({
             query: ({ id, ...body }) => ({
@@ -36,11 +34,31 @@ export const {
                 body,
                 responseSchema: commentSchema,
             }),
-            invalidatesTags: invalidateAfterWrite('Thread'),
+            invalidatesTags: invalidateAfterWrite('Thread', 'Moderation'),
+            onQueryStarted: dispatchOnSuccess(cacheComment),
         }),
         deleteComment: build.mutation<Comment, string>({
             query: (id) => ({ method: 'DELETE', path: `/comments/${id}`, responseSchema: commentSchema }),
-            invalidatesTags: invalidateAfterWrite('Feed', 'Thread'),
+            invalidatesTags: invalidateAfterWrite('Feed', 'Thread', 'Moderation'),
+            onQueryStarted: dispatchOnSuccess(cacheComment),
         }),
     }),
 });
+
+function cacheComment(comment: Comment): AppThunk {
+    return commentsApi.util.updateQueryData('listComments', comment.postId, ({ pages }) => {
+        const lastPage = pages[pages.length - 1];
+        if (includesItem(pages, comment.id)) {
+            replaceItem(pages, comment);
+        } else if (lastPage.nextCursor === null) {
+            lastPage.items.push(comment);
+        }
+    });
+}
+
+export const {
+    useListCommentsInfiniteQuery,
+    useCreateCommentMutation,
+    useUpdateCommentMutation,
+    useDeleteCommentMutation,
+} = commentsApi;

@@ -18,7 +18,7 @@ export function loadSession(): AppThunk<Promise<void>> {
 }
 
 /** Ends the session on this device and removes its member's drafts. */
-export function forgetMember(): AppThunk<Promise<void>> {
+export function clearMemberData(): AppThunk<Promise<void>> {
     return async (dispatch, getState, { storage }) => {
         const session = getState().session.current;
         if (session) {
@@ -36,6 +36,6 @@ export function signOut(): AppThunk<Promise<void>> {
             { baseUrl: backendUrl, token },
             { method: 'POST', path: '/auth/sign-out', responseSchema: emptyResponseSchema },
         ).catch(() => {});
-        return dispatch(forgetMember());
+        return dispatch(clearMemberData());
     };
 }

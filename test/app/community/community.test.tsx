@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { createProfile } from '../../support/sampleCharts';
+import { createId, createProfile } from '../../support/sampleCharts';
 import { createServicesWithCharts } from '../support/createServicesWithCharts';
 import { renderApp } from '../support/renderApp';
 import {
     advanceTime,
+    chooseMenuItem,
     createPage,
     enterText,
     MEMBER,
@@ -67,6 +68,75 @@ describe('post', () => {
         expect(screen.queryByLabelText('Write a comment')).toBeNull();
     });
 
+    test('a banned member cannot choose Report', async () => {
+        await renderCommunity(`/community/post/${POST.id}`, { member: { ...MEMBER, banned: true } });
+
+        await pressButton('Post options');
+
+        expect(screen.getByRole('button', { name: /Report/ })).toBeDisabled();
+    });
+
+    test('a failed report keeps the chosen reason', async () => {
+        await renderCommunity(`/community/post/${POST.id}`, {
+            member: MEMBER,
+            handlers: { 'POST /reports': rejectAsUnreachable },
+        });
+        await chooseMenuItem('Post options', /Report/);
+        fireEvent.press(screen.getByRole('radio', { name: /Abuse/ }));
+
+        await pressButton('Send report');
+        await advanceTime(1000);
+
+        expect(screen.getByRole('radio', { name: /Abuse/ })).toBeChecked();
+    });
+
+    test('a 401 closes the open menu', async () => {
+        const { services, handlers } = await renderCommunity(`/community/post/${POST.id}`, { member: MEMBER });
+        await pressButton('Post options');
+
+        handlers['GET /me'] = () => rejectWithCode('signInRequired');
+        act(() => services.network.setConnected(true));
+        await advanceTime(1000);
+        await advanceTime(1000);
+
+        expect(screen).toHavePathname('/sign-in');
+        expect(screen.queryByText('Block Example B', { includeHiddenElements: true })).toBeNull();
+    });
+
+    test('a link to a hidden post leads on to the feed', async () => {
+        await renderCommunity(`/community/post/${POST.id}`, {
+            handlers: { [`GET /posts/${POST.id}`]: () => rejectWithCode('contentHidden') },
+        });
+
+        await pressButton('See other posts');
+
+        expect(screen).toHavePathname('/community');
+    });
+
+    test('a comment under a deleted post can still be edited', async () => {
+        const comment = { ...POST, id: createId(4), postId: POST.id, authorId: MEMBER.id, body: 'Own comment' };
+        await renderCommunity(`/community/post/${POST.id}`, {
+            member: MEMBER,
+            handlers: {
+                [`GET /posts/${POST.id}`]: () => ({ ...POST, status: 'deleted' }),
+                [`GET /posts/${POST.id}/comments`]: () => createPage([comment]),
+            },
+        });
+
+        await chooseMenuItem('Comment options', /Edit/);
+
+        expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Own comment');
+    });
+
+    test('an empty thread with a comment count names blocking as the cause', async () => {
+        await renderCommunity(`/community/post/${POST.id}`, {
+            member: MEMBER,
+            handlers: { [`GET /posts/${POST.id}`]: () => ({ ...POST, commentCount: 1 }) },
+        });
+
+        expect(await screen.findByText("Comments by members you blocked aren't shown.")).toBeOnTheScreen();
+    });
+
     test('a link with a malformed id reaches no request path', async () => {
         const { requestSpy } = await renderCommunity('/community/post/malformed');
 
@@ -92,11 +162,10 @@ describe('compose', () => {
 
         await pressButton('Publish');
 
-        expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
-            'Use at least 2 characters.',
-            'Write something first.',
-            'Use up to 5 tags of up to 20 characters, separated by commas.',
-        ]);
+        const [titleAlert, bodyAlert, tagsAlert] = screen.getAllByRole('alert');
+        expect(titleAlert).toHaveTextContent('Use at least 2 characters.');
+        expect(bodyAlert).toHaveTextContent('Write something first.');
+        expect(tagsAlert).toHaveTextContent('Use up to 5 tags of up to 20 characters, separated by commas.');
     });
 
     test("a chart's name is sent once the member chooses to share it", async () => {
@@ -118,6 +187,15 @@ describe('compose', () => {
         expect(createPost.mock.calls[0][0].chartSnapshot.name).toBe('예시 A');
     });
 
+    test('a link to edit a deleted post says that it was deleted', async () => {
+        await renderCommunity(`/community/edit/${POST.id}`, {
+            member: MEMBER,
+            handlers: { [`GET /posts/${POST.id}`]: () => ({ ...POST, status: 'deleted', authorId: null }) },
+        });
+
+        expect(await screen.findByText('This has been deleted.')).toBeOnTheScreen();
+    });
+
     test('a draft that cannot be saved is reported once', async () => {
         const { services } = await renderCommunity('/community/compose', { member: MEMBER });
         jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
@@ -133,4 +211,10 @@ test('the Moderation Queue is closed to other members', async () => {
     await renderCommunity('/community/moderation', { member: MEMBER });
 
     expect(screen.getByText('This is for moderators only.')).toBeOnTheScreen();
+});
+
+test('the Moderation Queue asks a guest to sign in', async () => {
+    await renderCommunity('/community/moderation');
+
+    expect(screen.getByText('Sign in to continue')).toBeOnTheScreen();
 });

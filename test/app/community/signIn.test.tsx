@@ -101,9 +101,10 @@ test("signing out while unreachable still removes the member's token, feed and d
     await pressButton('Account');
     expect(await services.storage.getAllKeys()).toHaveLength(3);
     await pressButton(/Sign out/);
+    await advanceTime(1000);
 
     fireEvent.press(screen.getByLabelText('Sign out'));
-    await advanceTime(100);
+    await advanceTime(1000);
 
     expect(await services.tokenStorage.read()).toBeNull();
     expect(await services.storage.getAllKeys()).toEqual([]);

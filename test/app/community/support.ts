@@ -52,6 +52,13 @@ export async function pressButton(name: string | RegExp) {
     await advanceTime(100);
 }
 
+/** Also waits for the menu's closing animation, after which the item acts. */
+export async function chooseMenuItem(menuName: string, itemName: RegExp) {
+    await pressButton(menuName);
+    await pressButton(itemName);
+    await advanceTime(1000);
+}
+
 export async function enterText(label: string, text: string) {
     fireEvent.changeText(await screen.findByLabelText(label), text);
     await advanceTime(100);

@@ -44,6 +44,14 @@ export function createPost(author: MemberClient, fields = {}) {
     );
 }
 
+export function createComment(author: MemberClient, postId: string, body: string) {
+    return requireSuccess(author.post(`/posts/${postId}/comments`, { body }));
+}
+
+export function expireSessions(member: MemberClient) {
+    return runSql("update sessions set expires_at = now() - interval '1 minute' where member_id = $1", [member.id]);
+}
+
 export function reportPost(reporter: MemberClient, postId: string) {
     return requireSuccess(reporter.post('/reports', { targetType: 'post', targetId: postId, reason: 'spam' }));
 }

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getLatestCode } from './communityApi';
+import { createMember, createPost, getLatestCode } from './communityApi';
 
 export function clickButton(scope: Page | Locator, name: string): Promise<void> {
     return scope.getByRole('button', { name, exact: true }).click();
@@ -31,6 +31,14 @@ export async function signIn(page: Page, member: { email: string }): Promise<voi
     await expect(page.getByRole('button', { name: 'Account' })).toBeVisible();
 }
 
+export async function openOwnPost(page: Page) {
+    const member = await createMember();
+    const post = await createPost(member);
+    await signIn(page, member);
+    await page.goto(`/community/post/${post.id}`);
+    return { member, post };
+}
+
 export async function fillPost(page: Page, title: string, body: string): Promise<void> {
     await getField(page, 'Title').fill(title);
     await getField(page, 'Body').fill(body);
@@ -55,4 +63,12 @@ export async function dropNextResponse(page: Page, url: string): Promise<void> {
         },
         { times: 1 },
     );
+}
+
+/** Delays the next request to `url` until the returned function is called. */
+export async function pauseNextRequest(page: Page, url: string): Promise<() => void> {
+    let resumeRequest;
+    const resumed = new Promise((resolve) => (resumeRequest = resolve));
+    await page.route(url, (route) => resumed.then(() => route.continue()), { times: 1 });
+    return resumeRequest;
 }

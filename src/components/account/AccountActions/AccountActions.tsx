@@ -1,31 +1,49 @@
-import { useState } from 'react';
+import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import RequestDialog from '@/components/community/RequestDialog/RequestDialog';
+import { ActivityIndicator } from 'react-native';
 import Card from '@/components/ui/Card/Card';
+import ConfirmDialog from '@/components/ui/ConfirmDialog/ConfirmDialog';
 import ListRow from '@/components/ui/ListRow/ListRow';
+import { useRequestToast } from '@/hooks/community/useRequestToast';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useDeleteAccountMutation } from '@/store/community/accountApi';
-import { forgetMember, signOut } from '@/store/community/sessionThunks';
-
-const ACTIONS = ['signOut', 'deleteAccount'] as const;
-type AccountAction = (typeof ACTIONS)[number];
+import { clearMemberData, signOut } from '@/store/community/sessionThunks';
+import { Colors } from '@/Theme';
 
 interface AccountActionsProps {
     onSessionEnded: () => void;
 }
 
+/** Ending the session unmounts this component, so each request waits until its dialog has closed. */
 export default function AccountActions({ onSessionEnded }: AccountActionsProps) {
     const { t } = useTranslation('account');
+    const navigation = useNavigation();
     const dispatch = useAppDispatch();
-    const [deleteAccount] = useDeleteAccountMutation();
-    const [openDialog, setOpenDialog] = useState<AccountAction | null>(null);
-    const requests = {
-        signOut: () => dispatch(signOut()),
-        deleteAccount: () =>
-            deleteAccount()
-                .unwrap()
-                .then(() => dispatch(forgetMember())),
-    };
+    const showOutcome = useRequestToast();
+    const { requestConfirmation, dialogProps } = useConfirmation();
+    const [sendDeletion, { isLoading: isDeleting }] = useDeleteAccountMutation();
+
+    async function deleteAccount() {
+        await sendDeletion().unwrap();
+        await dispatch(clearMemberData());
+    }
+
+    async function handleEndSession(action: 'signOut' | 'deleteAccount', sendRequest: () => Promise<void>) {
+        const isConfirmed = await requestConfirmation({
+            title: t(`${action}.title`),
+            message: t(`${action}.message`),
+            confirmLabel: t(`${action}.action`),
+            isDestructive: true,
+        });
+        if (!isConfirmed) {
+            return;
+        }
+        const hasSucceeded = await showOutcome(sendRequest(), t(`${action}.done`));
+        if (hasSucceeded && navigation.isFocused()) {
+            onSessionEnded();
+        }
+    }
 
     return (
         <Card>
@@ -33,28 +51,19 @@ export default function AccountActions({ onSessionEnded }: AccountActionsProps) 
                 icon="log-out-outline"
                 title={t('signOut.action')}
                 accessory={null}
-                onPress={() => setOpenDialog('signOut')}
+                disabled={isDeleting}
+                onPress={() => handleEndSession('signOut', () => dispatch(signOut()))}
             />
             <ListRow
                 icon="trash-outline"
                 title={t('deleteAccount.action')}
                 isDestructive
-                accessory={null}
-                onPress={() => setOpenDialog('deleteAccount')}
+                accessory={isDeleting && <ActivityIndicator aria-hidden color={Colors.error} />}
+                aria-busy={isDeleting}
+                disabled={isDeleting}
+                onPress={() => handleEndSession('deleteAccount', deleteAccount)}
             />
-            {ACTIONS.map((action) => (
-                <RequestDialog
-                    key={action}
-                    isOpen={openDialog === action}
-                    title={t(`${action}.title`)}
-                    message={t(`${action}.message`)}
-                    confirmLabel={t(`${action}.action`)}
-                    successMessage={t(`${action}.done`)}
-                    sendRequest={requests[action]}
-                    onClose={() => setOpenDialog(null)}
-                    onSuccess={onSessionEnded}
-                />
-            ))}
+            {dialogProps && <ConfirmDialog {...dialogProps} />}
         </Card>
     );
 }

@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button/Button';
 import TextField from '@/components/ui/TextField/TextField';
 import { useErrorMessages } from '@/hooks/community/useErrorMessages';
-import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { useSetNicknameMutation } from '@/store/community/accountApi';
-import { updateMember } from '@/store/community/sessionSlice';
 
 interface NicknameFormProps {
     currentNickname: string | null;
@@ -16,7 +14,6 @@ interface NicknameFormProps {
 
 export default function NicknameForm({ currentNickname }: NicknameFormProps) {
     const { t } = useTranslation('account');
-    const dispatch = useAppDispatch();
     const { showToast } = useServices();
     const { formatError, formatIssue } = useErrorMessages();
     const [setNickname, { isLoading }] = useSetNicknameMutation();
@@ -37,7 +34,7 @@ export default function NicknameForm({ currentNickname }: NicknameFormProps) {
         }
         setErrorMessage(undefined);
         try {
-            dispatch(updateMember(await setNickname({ nickname: result.data }).unwrap()));
+            await setNickname({ nickname: result.data }).unwrap();
             setTypedText(null);
             showToast(t('nickname.saved'));
         } catch (error) {

@@ -1,4 +1,5 @@
 import type { Session } from '@contract/auth';
+import type { Member } from '@contract/members';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,9 +26,11 @@ export default function SignInScreen() {
     const dispatch = useAppDispatch();
     const goBack = useGoBack('/community');
     const member = useMember();
+    // Only a first sign-in has no nickname, also when it was abandoned and is now resumed.
+    const shouldOfferPasskey = (candidate: Member | null) => candidate?.nickname === null && passkeys.isSupported();
     const [email, setEmail] = useState('');
     const [isCodeSent, setIsCodeSent] = useState(false);
-    const [isPasskeyOffered, setIsPasskeyOffered] = useState(false);
+    const [isPasskeyOffered, setIsPasskeyOffered] = useState(() => shouldOfferPasskey(member));
     const hasNickname = Boolean(member?.nickname);
     const isComplete = hasNickname && !isPasskeyOffered;
 
@@ -46,7 +49,7 @@ export default function SignInScreen() {
 
     function handleVerified(session: Session) {
         setIsCodeSent(false);
-        setIsPasskeyOffered(session.member.nickname === null && passkeys.isSupported());
+        setIsPasskeyOffered(shouldOfferPasskey(session.member));
         dispatch(startSession(session));
     }
 

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { Spacing } from '@/Theme';
 
 export const styles = StyleSheet.create({
-    byline: { flex: 1 },
+    byline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: Spacing.small },
+    nickname: { maxWidth: '100%' },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
 import { formatTimestampAge } from '@/content/timestampFormat';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -14,15 +15,14 @@ export default function Byline({ content: { authorNickname, createdAt, editedAt 
     const language = useLanguage();
 
     return (
-        <AppText tone="secondary" style={styles.byline}>
-            {authorNickname !== null && (
-                <>
-                    <AppText isBold>{authorNickname}</AppText>
-                    {' · '}
-                </>
-            )}
-            {formatTimestampAge(createdAt, now, language, t)}
-            {editedAt !== null && ` · ${t('edited')}`}
-        </AppText>
+        <View style={styles.byline}>
+            <AppText isBold numberOfLines={1} style={styles.nickname}>
+                {authorNickname}
+            </AppText>
+            <AppText tone="secondary">
+                {formatTimestampAge(createdAt, now, language, t)}
+                {editedAt !== null && ` · ${t('edited')}`}
+            </AppText>
+        </View>
     );
 }

@@ -16,9 +16,10 @@ import SnapshotPreview from '../SnapshotPreview/SnapshotPreview';
 
 interface ChartAttachmentFieldProps {
     control: PostFormControl;
+    isReadOnly: boolean;
 }
 
-export default function ChartAttachmentField({ control }: ChartAttachmentFieldProps) {
+export default function ChartAttachmentField({ control, isReadOnly }: ChartAttachmentFieldProps) {
     const { t } = useTranslation('community');
     const { field: chart } = useController({ control, name: 'chart' });
     const { field: isNameShared } = useController({ control, name: 'isNameShared' });
@@ -44,7 +45,9 @@ export default function ChartAttachmentField({ control }: ChartAttachmentFieldPr
             {chart.value ? (
                 <Card
                     title={t('chart.previewTitle')}
-                    accessory={<Chip label={t('chart.remove')} onPress={() => chart.onChange(null)} />}
+                    accessory={
+                        <Chip label={t('chart.remove')} disabled={isReadOnly} onPress={() => chart.onChange(null)} />
+                    }
                 >
                     <SnapshotPreview snapshot={buildChartSnapshot(chart.value, { includesName: isNameShared.value })} />
                     {chart.value.name !== undefined && (
@@ -52,6 +55,7 @@ export default function ChartAttachmentField({ control }: ChartAttachmentFieldPr
                             title={t('chart.shareName')}
                             description={chart.value.name}
                             value={isNameShared.value}
+                            disabled={isReadOnly}
                             onChange={isNameShared.onChange}
                         />
                     )}
@@ -62,6 +66,7 @@ export default function ChartAttachmentField({ control }: ChartAttachmentFieldPr
                         icon="grid-outline"
                         title={t('chart.attach')}
                         description={t('chart.attachDescription')}
+                        disabled={isReadOnly}
                         onPress={handleOpenPicker}
                     />
                 </Card>

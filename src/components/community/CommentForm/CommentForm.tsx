@@ -22,12 +22,14 @@ export interface CommentFormHandle {
 export interface CommentFormProps {
     ref: Ref<CommentFormHandle>;
     postId: string;
+    /** The post accepts no new comments. The form then appears only for an edit or for unsent text. */
+    isClosed: boolean;
     comments: Comment[] | undefined;
     draftStore: DraftStore<CommentDrafts>;
     onCreated: (commentId: string) => void;
 }
 
-export default function CommentForm({ ref, postId, comments, draftStore, onCreated }: CommentFormProps) {
+export default function CommentForm({ ref, postId, isClosed, comments, draftStore, onCreated }: CommentFormProps) {
     const { t } = useTranslation('community');
     const { formatDraftError, formatIssue } = useErrorMessages();
     const { draft, isEditing, changeBody, sendComment, startEditing, discardDraft } = useCommentDraft(
@@ -72,6 +74,9 @@ export default function CommentForm({ ref, postId, comments, draftStore, onCreat
         }
     }
 
+    if (isClosed && !draft) {
+        return null;
+    }
     return (
         <>
             {(isEditing || isAlreadyPublished) && (

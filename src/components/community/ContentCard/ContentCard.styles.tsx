@@ -2,12 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Spacing } from '@/Theme';
 
 export const styles = StyleSheet.create({
+    header: { flexDirection: 'row', alignItems: 'center', gap: Spacing.gutter },
     // The negative margins give the menu button its full touch target without enlarging the card.
-    header: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        marginTop: -Spacing.gutter,
-        marginBottom: -Spacing.medium,
-        marginRight: -Spacing.gutter,
-    },
+    menuButton: { marginVertical: -Spacing.medium, marginHorizontal: -Spacing.gutter },
 });

@@ -38,12 +38,14 @@ export default function ContentCard({ content, title, now, menuLabel, onOpenMenu
             <View style={styles.header}>
                 <Byline content={content} now={now} />
                 {content.status === 'hidden' && <Pill label={t('hidden')} tone="error" />}
-                <RoundButton
-                    icon="ellipsis-horizontal"
-                    label={menuLabel}
-                    color={Colors.textSecondary}
-                    onPress={onOpenMenu}
-                />
+                <View style={styles.menuButton}>
+                    <RoundButton
+                        icon="ellipsis-horizontal"
+                        label={menuLabel}
+                        color={Colors.textSecondary}
+                        onPress={onOpenMenu}
+                    />
+                </View>
             </View>
             {title !== undefined && (
                 <AppText role="heading" variant="title" selectable>

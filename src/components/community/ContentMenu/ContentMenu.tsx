@@ -1,16 +1,15 @@
 import type { Comment } from '@contract/comments';
 import type { Post } from '@contract/posts';
-import { type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type Ref, useCallback, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import ListRow from '@/components/ui/ListRow/ListRow';
-import Sheet from '@/components/ui/Sheet/Sheet';
-import SheetBody from '@/components/ui/SheetBody/SheetBody';
 import { useRequireSignIn } from '@/hooks/community/useRequireSignIn';
 import { useMember } from '@/hooks/community/useSession';
 import { useSetBlockedMutation } from '@/store/community/accountApi';
 import { useDeleteCommentMutation } from '@/store/community/commentsApi';
 import { useDeletePostMutation } from '@/store/community/postsApi';
+import MenuSheet, { type MenuItem } from '../MenuSheet/MenuSheet';
 import ReportSheet from '../ReportSheet/ReportSheet';
 import RequestDialog from '../RequestDialog/RequestDialog';
 
@@ -28,7 +27,7 @@ interface ContentMenuProps {
 
 /** The actions on a post or comment: edit and delete for its author, report and block for everyone else. */
 export default function ContentMenu({ ref, onEditPost, onEditComment, onPostRemoved }: ContentMenuProps) {
-    const { t } = useTranslation(['community', 'common']);
+    const { t } = useTranslation(['community', 'common', 'errors']);
     const member = useMember();
     const requireSignIn = useRequireSignIn();
     const [deletePost] = useDeletePostMutation();
@@ -36,13 +35,14 @@ export default function ContentMenu({ ref, onEditPost, onEditComment, onPostRemo
     const [setBlocked] = useSetBlockedMutation();
     const [content, setContent] = useState<Post | Comment | null>(null);
     const [openModal, setOpenModal] = useState<'menu' | 'delete' | 'report' | 'block' | null>(null);
-    // Runs when the menu has closed, because iOS presents one modal at a time.
-    const chosenAction = useRef<(() => void) | null>(null);
+    const handleClose = useCallback(() => setOpenModal(null), []);
+
+    // Closes on blur. After a 401, a modal would otherwise stay open above Sign In.
+    useFocusEffect(useCallback(() => handleClose, [handleClose]));
 
     useImperativeHandle(ref, () => ({
         open(selectedContent) {
             Keyboard.dismiss();
-            chosenAction.current = null;
             setContent(selectedContent);
             setOpenModal('menu');
         },
@@ -55,41 +55,42 @@ export default function ContentMenu({ ref, onEditPost, onEditComment, onPostRemo
     const type = 'postId' in content ? 'comment' : 'post';
     const editContent = () => ('postId' in content ? onEditComment(content) : onEditPost(content));
     const handleRemoved = type === 'post' ? onPostRemoved : undefined;
-    const handleClose = () => setOpenModal(null);
+    const isBanned = member?.banned;
 
-    function handleChoose(action: () => void) {
-        chosenAction.current = action;
-        handleClose();
-    }
-
-    const authorActions = [
-        { title: t('common:edit'), icon: 'create-outline', run: editContent },
-        { title: t('common:delete'), icon: 'trash-outline', isDestructive: true, run: () => setOpenModal('delete') },
-    ] as const;
-    const readerActions = [
-        { title: t('report.action'), icon: 'flag-outline', run: () => requireSignIn(() => setOpenModal('report')) },
+    const authorItems: MenuItem[] = [
+        { title: t('common:edit'), icon: 'create-outline', disabled: isBanned, onSelect: editContent },
+        {
+            title: t('common:delete'),
+            icon: 'trash-outline',
+            isDestructive: true,
+            disabled: isBanned,
+            onSelect: () => setOpenModal('delete'),
+        },
+    ];
+    const readerItems: MenuItem[] = [
+        {
+            title: t('report.action'),
+            icon: 'flag-outline',
+            disabled: isBanned,
+            onSelect: () => requireSignIn(() => setOpenModal('report')),
+        },
         {
             title: t('block.menuItem', { nickname }),
             icon: 'ban-outline',
             isDestructive: true,
-            run: () => requireSignIn(() => setOpenModal('block')),
+            onSelect: () => requireSignIn(() => setOpenModal('block')),
         },
-    ] as const;
+    ];
 
     return (
         <>
-            <Sheet
+            <MenuSheet
                 isOpen={openModal === 'menu'}
                 title={t(`menu.${type}`)}
+                items={authorId === member?.id ? authorItems : readerItems}
+                notice={isBanned ? t('errors:request.banned') : undefined}
                 onClose={handleClose}
-                onHidden={() => chosenAction.current?.()}
-            >
-                <SheetBody>
-                    {(authorId === member?.id ? authorActions : readerActions).map(({ run, ...rowProps }) => (
-                        <ListRow key={rowProps.icon} {...rowProps} accessory={null} onPress={() => handleChoose(run)} />
-                    ))}
-                </SheetBody>
-            </Sheet>
+            />
             <ReportSheet
                 key={id}
                 isOpen={openModal === 'report'}

@@ -81,7 +81,6 @@ export default function FeedScreen() {
             {!member?.banned && (
                 <FloatingButton
                     label={t('compose.action')}
-
                     onPress={() => requireSignIn(() => router.navigate('/community/compose'))}
                 />
             )}

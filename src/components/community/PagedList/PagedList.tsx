@@ -68,9 +68,8 @@ export default function PagedList<Item>({
                 {...listProps}
                 data={items}
                 keyExtractor={getKey}
-
                 onEndReached={handleEndReached}
-
+                keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[scrollBodyStyles.content, hasFloatingButton && floatingButtonStyles.clearance]}
                 refreshControl={

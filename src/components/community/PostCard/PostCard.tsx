@@ -47,7 +47,7 @@ export default memo(function PostCard({ post, now }: PostCardProps) {
             {post.tags.length > 0 && (
                 <View style={styles.tags}>
                     {post.tags.map((tag) => (
-                        <Pill key={tag} label={`#${tag}`} />
+                        <Pill key={tag} label={`#${tag}`} numberOfLines={1} />
                     ))}
                 </View>
             )}

@@ -2,6 +2,7 @@ import type { Post } from '@contract/posts';
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import AppText from '@/components/ui/AppText/AppText';
 import Chip from '@/components/ui/Chip/Chip';
 import ChipGroup from '@/components/ui/ChipGroup/ChipGroup';
@@ -41,7 +42,11 @@ export default memo(function PostContent({ post, now, onOpenMenu }: PostContentP
                     </ChipGroup>
                 )}
             </ContentCard>
-            {post.chartSnapshot && <AttachedChart snapshot={post.chartSnapshot} />}
+            {post.chartSnapshot && (
+                <BelowFold>
+                    <AttachedChart snapshot={post.chartSnapshot} />
+                </BelowFold>
+            )}
             <AppText role="heading" variant="subtitle" style={styles.commentsHeading}>
                 {t('comments.count', { count: post.commentCount })}
             </AppText>

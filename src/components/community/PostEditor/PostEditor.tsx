@@ -1,3 +1,5 @@
+import type { ErrorCode } from '@contract/errors';
+import type { Member } from '@contract/members';
 import type { Post } from '@contract/posts';
 import { useTranslation } from 'react-i18next';
 import SignInPrompt from '@/components/account/SignInPrompt/SignInPrompt';
@@ -12,6 +14,17 @@ interface PostEditorProps {
     onSent: () => void;
 }
 
+/** The error with which the server would refuse the form, or `null`. */
+function findRefusalCode(member: Member, editedPost: Post | undefined): ErrorCode | null {
+    if (member.banned) {
+        return 'banned';
+    }
+    if (editedPost?.status === 'deleted') {
+        return 'contentDeleted';
+    }
+    return editedPost && editedPost.authorId !== member.id ? 'notAuthor' : null;
+}
+
 /** The post form with the member's draft, or the reason why they cannot write. */
 export default function PostEditor({ editedPost, onSent }: PostEditorProps) {
     const { t } = useTranslation(['community', 'errors']);
@@ -20,9 +33,15 @@ export default function PostEditor({ editedPost, onSent }: PostEditorProps) {
     if (!member) {
         return <SignInPrompt />;
     }
-    if (member.banned || (editedPost && editedPost.authorId !== member.id)) {
-        const message = member.banned ? t('errors:request.banned') : t('errors:request.notAuthor');
-        return <EmptyState icon="ban-outline" title={t('compose.closedTitle')} message={message} />;
+    const refusalCode = findRefusalCode(member, editedPost);
+    if (refusalCode) {
+        return (
+            <EmptyState
+                icon="ban-outline"
+                title={t('compose.closedTitle')}
+                message={t(`errors:request.${refusalCode}`)}
+            />
+        );
     }
     return (
         <DraftGate memberId={member.id} draftKey={`post/${editedPost?.id ?? 'new'}`} schema={postDraftSchema}>

@@ -64,11 +64,11 @@ export default function PostForm({ draftStore, editedPost, onSent }: PostFormPro
                     action={{ label: t('compose.startNew'), onPress: () => setIsDiscardDialogOpen(true) }}
                 />
             )}
-            <FormBody keyboardDismissMode="interactive">
+            <FormBody>
                 <Card>
                     <PostTextFields control={form.control} isReadOnly={form.isSubmitting} />
                 </Card>
-                <ChartAttachmentField control={form.control} />
+                <ChartAttachmentField control={form.control} isReadOnly={form.isSubmitting} />
             </FormBody>
             {errorMessage !== undefined && <PinnedBanner isError message={errorMessage} />}
             <View style={styles.actions}>

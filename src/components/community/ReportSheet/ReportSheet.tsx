@@ -23,8 +23,9 @@ export default function ReportSheet({ isOpen, targetType, targetId, onClose }: R
     const [reason, setReason] = useState<ReportReason>(REPORT_REASONS[0]);
 
     async function handleSubmit() {
-        await showOutcome(createReport({ targetType, targetId, reason }).unwrap(), t('report.done'));
-        onClose();
+        if (await showOutcome(createReport({ targetType, targetId, reason }).unwrap(), t('report.done'))) {
+            onClose();
+        }
     }
 
     return (

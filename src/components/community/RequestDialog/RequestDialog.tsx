@@ -25,19 +25,38 @@ export default function RequestDialog({
 }: RequestDialogProps) {
     const navigation = useNavigation();
     const showOutcome = useRequestToast();
-    const [isBusy, setIsBusy] = useState(false);
+    const [status, setStatus] = useState<'idle' | 'sending' | 'succeeded'>('idle');
 
     async function handleConfirm() {
-        setIsBusy(true);
+        setStatus('sending');
         const hasSucceeded = await showOutcome(sendRequest(), successMessage);
-        setIsBusy(false);
+        setStatus(hasSucceeded ? 'succeeded' : 'idle');
         onClose();
-        if (hasSucceeded && navigation.isFocused()) {
+    }
+
+    function handleCancel() {
+        // A request that was sent cannot be cancelled.
+        if (status !== 'sending') {
+            onClose();
+        }
+    }
+
+    // `onSuccess` may navigate, and iOS must not remove a screen that is still presenting a modal.
+    function handleHidden() {
+        setStatus('idle');
+        if (status === 'succeeded' && navigation.isFocused()) {
             onSuccess?.();
         }
     }
 
     return (
-        <ConfirmDialog {...dialogProps} isDestructive isBusy={isBusy} onConfirm={handleConfirm} onCancel={onClose} />
+        <ConfirmDialog
+            {...dialogProps}
+            isDestructive
+            isBusy={status === 'sending'}
+            onConfirm={handleConfirm}
+            onCancel={handleCancel}
+            onHidden={handleHidden}
+        />
     );
 }

@@ -32,6 +32,8 @@ export default function Thread({ post, commentFormRef, onOpenMenu, onRefresh }: 
     const query = useListCommentsInfiniteQuery(post.id, REFETCH_OPTIONS);
     const comments = usePagedItems(query);
     const { revealComment, listProps } = useRevealComment(query);
+    // The count includes the comments of blocked members, which the list omits.
+    const hasBlockedCommentsOnly = query.status === 'fulfilled' && comments?.length === 0 && post.commentCount > 0;
 
     return (
         // The view measures itself from its parent, which starts below the top inset.
@@ -44,16 +46,19 @@ export default function Thread({ post, commentFormRef, onOpenMenu, onRefresh }: 
                 renderItem={({ item }) => <CommentCard comment={item} now={now} onOpenMenu={onOpenMenu} />}
                 header={<PostContent post={post} now={now} onOpenMenu={onOpenMenu} />}
                 onRefresh={onRefresh}
-
                 emptyState={
                     <AppText tone="secondary" style={styles.emptyMessage}>
-                        {t('comments.empty')}
+                        {hasBlockedCommentsOnly ? t('comments.allBlocked') : t('comments.empty')}
                     </AppText>
                 }
             />
-            {post.status === 'visible' && (
-                <CommentBox ref={commentFormRef} postId={post.id} comments={comments} onCreated={revealComment} />
-            )}
+            <CommentBox
+                ref={commentFormRef}
+                postId={post.id}
+                isClosed={post.status !== 'visible'}
+                comments={comments}
+                onCreated={revealComment}
+            />
         </KeyboardAvoidingView>
     );
 }

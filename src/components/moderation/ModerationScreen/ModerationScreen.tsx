@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import SignInPrompt from '@/components/account/SignInPrompt/SignInPrompt';
 import EmptyState from '@/components/ui/EmptyState/EmptyState';
 import Screen from '@/components/ui/Screen/Screen';
 import Segments from '@/components/ui/Segments/Segments';
 import TopBar from '@/components/ui/TopBar/TopBar';
-import { useIsModerator } from '@/hooks/community/useSession';
+import { useIsModerator, useMember } from '@/hooks/community/useSession';
 import { useGoBack } from '@/hooks/useGoBack';
 import BanList from '../BanList/BanList';
 import QueueList from '../QueueList/QueueList';
@@ -16,13 +17,14 @@ const LISTS = ['open', 'hidden', 'bans'] as const;
 export default function ModerationScreen() {
     const { t } = useTranslation(['community', 'errors']);
     const goBack = useGoBack('/community');
+    const member = useMember();
     const isModerator = useIsModerator();
     const [list, setList] = useState<(typeof LISTS)[number]>('open');
 
     return (
         <Screen>
             <TopBar title={t('moderation.title')} onBack={goBack} />
-            {isModerator ? (
+            {isModerator && (
                 <>
                     <View style={styles.segments}>
                         <Segments
@@ -35,7 +37,9 @@ export default function ModerationScreen() {
                     </View>
                     {list === 'bans' ? <BanList /> : <QueueList key={list} state={list} />}
                 </>
-            ) : (
+            )}
+            {!member && <SignInPrompt />}
+            {member && !isModerator && (
                 <EmptyState
                     icon="lock-closed-outline"
                     title={t('connection.refusedTitle')}

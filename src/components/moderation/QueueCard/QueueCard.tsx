@@ -4,24 +4,25 @@ import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Byline from '@/components/community/Byline/Byline';
 import Pill from '@/components/community/Pill/Pill';
 import AppText from '@/components/ui/AppText/AppText';
 import Card from '@/components/ui/Card/Card';
 import Chip from '@/components/ui/Chip/Chip';
 import ChipGroup from '@/components/ui/ChipGroup/ChipGroup';
+import { formatTimestampDate } from '@/content/timestampFormat';
+import { useLanguage } from '@/hooks/useLanguage';
 import QueueActions from '../QueueActions/QueueActions';
 import { styles } from './QueueCard.styles';
 
 interface QueueCardProps {
     item: QueueItem;
     state: QueueState;
-    now: number;
 }
 
-export default memo(function QueueCard({ item, state, now }: QueueCardProps) {
+export default memo(function QueueCard({ item, state }: QueueCardProps) {
     const { t } = useTranslation('community');
     const router = useRouter();
+    const language = useLanguage();
 
     return (
         <Card
@@ -45,14 +46,14 @@ export default memo(function QueueCard({ item, state, now }: QueueCardProps) {
                         tone="primary"
                     />
                 ))}
+                <Pill
+                    label={t(`moderation.queuedOn.${state}`, { date: formatTimestampDate(item.queuedAt, language) })}
+                />
             </ChipGroup>
             <View style={styles.quote}>
-                <View style={styles.byline}>
-                    <Byline
-                        content={{ authorNickname: item.authorNickname, createdAt: item.queuedAt, editedAt: null }}
-                        now={now}
-                    />
-                </View>
+                <AppText isBold numberOfLines={1}>
+                    {item.authorNickname}
+                </AppText>
                 {item.title !== null && <AppText variant="subtitle">{item.title}</AppText>}
                 <AppText variant="reading" selectable>
                     {item.body}

@@ -4,7 +4,6 @@ import PagedList from '@/components/community/PagedList/PagedList';
 import EmptyState from '@/components/ui/EmptyState/EmptyState';
 import { usePagedItems } from '@/hooks/community/usePagedItems';
 import { REFETCH_OPTIONS } from '@/hooks/community/useRefetch';
-import { useNow } from '@/hooks/useNow';
 import { useListQueueInfiniteQuery } from '@/store/community/moderationApi';
 import QueueCard from '../QueueCard/QueueCard';
 
@@ -16,14 +15,13 @@ export default function QueueList({ state }: QueueListProps) {
     const { t } = useTranslation('community');
     const query = useListQueueInfiniteQuery(state, REFETCH_OPTIONS);
     const items = usePagedItems(query);
-    const now = useNow();
 
     return (
         <PagedList
             query={query}
             items={items}
             getKey={(item) => `${item.targetType}/${item.targetId}`}
-            renderItem={({ item }) => <QueueCard item={item} state={state} now={now} />}
+            renderItem={({ item }) => <QueueCard item={item} state={state} />}
             emptyState={
                 <EmptyState
                     icon="shield-checkmark-outline"

@@ -5,11 +5,12 @@ interface SwitchRowProps {
     title: string;
     description?: string;
     value: boolean;
+    disabled?: boolean;
     onChange: (value: boolean) => void;
 }
 
 /** The whole row is the switch, so it is one large touch target and one screen reader stop. */
-export default function SwitchRow({ title, description, value, onChange }: SwitchRowProps) {
+export default function SwitchRow({ title, description, value, disabled, onChange }: SwitchRowProps) {
     return (
         <ListRow
             role="switch"
@@ -18,6 +19,7 @@ export default function SwitchRow({ title, description, value, onChange }: Switc
             accessibilityHint={description}
             title={title}
             description={description}
+            disabled={disabled}
             onPress={() => onChange(!value)}
             accessory={<SwitchTrack value={value} />}
         />
