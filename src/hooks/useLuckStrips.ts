@@ -18,7 +18,7 @@ export interface LuckStripState {
 }
 
 interface LuckStrips extends Record<LuckColumnLabel, LuckStripState> {
-    /** `null` when today is outside the chart's timeline. */
+    /** `null` when today's periods are already selected, or today is outside the chart's timeline. */
     selectToday: (() => void) | null;
 }
 
@@ -62,6 +62,9 @@ export function useLuckStrips(): LuckStrips {
         };
     }
 
+    const isTodayOnTimeline = findYearIndex(majorItems, currentYear) !== -1;
+    const isTodaySelected = year === currentYear && monthIndex === currentMonthIndex;
+
     return {
         major: createYearStrip('major', majorItems),
         yearly: createYearStrip('yearly', yearlyItems),
@@ -72,6 +75,6 @@ export function useLuckStrips(): LuckStrips {
             currentIndex: year === currentYear ? currentMonthIndex : -1,
             onSelect,
         },
-        selectToday: findYearIndex(majorItems, currentYear) === -1 ? null : selectToday,
+        selectToday: isTodayOnTimeline && !isTodaySelected ? selectToday : null,
     };
 }

@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 import stars from '@assets/data/glossary/star.json';
 import { createProfile } from '../support/sampleCharts';
+import { expectNoSeriousViolations } from './support/accessibility';
 import { seedCharts } from './support/seedCharts';
 
 const CHART_URL = `/chart/${createProfile().id}`;
@@ -98,11 +98,11 @@ test.describe('luck strips', () => {
         await expect(getSelectedCell(page, 'Monthly luck')).toHaveAccessibleName(/^From 2007-03-06/);
     });
 
-    test("Now returns to today's periods", async ({ page }) => {
+    test("the button that appears with another period returns to today's periods", async ({ page }) => {
         await openChart(page);
         await page.getByRole('radio', { name: 'From age 17, 2007' }).click();
 
-        await page.getByRole('button', { name: /^Now/ }).click();
+        await page.getByRole('button', { name: 'Back to now' }).click();
 
         await expect(page.getByRole('radio', { name: /now$/, checked: true })).toHaveCount(3);
     });
@@ -202,7 +202,7 @@ test.describe('schools', () => {
 
         await chooseSetting(page, 'Day branch');
 
-        await expect(getGroup(page, 'Hour pillar')).toContainText('Heaven');
+        await expect(getGroup(page, 'Hour pillar')).toContainText('Heaven Star');
         await expect(page.getByRole('button', { name: 'Twelve spirit stars: From the day branch' })).toBeVisible();
     });
 
@@ -223,9 +223,8 @@ for (const isLuckBesideChart of [false, true]) {
     }) => {
         await openChart(page, { birthDate: '2024-02-04', birthTime: null });
         await page.getByRole('switch').setChecked(isLuckBesideChart);
+        await expect(page.getByText('Study reference only; no fortune readings')).toBeVisible();
 
-        const { violations } = await new AxeBuilder({ page }).analyze();
-
-        expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+        await expectNoSeriousViolations(page);
     });
 }

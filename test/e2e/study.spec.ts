@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { version } from '../../package.json';
+import { expectNoSeriousViolations } from './support/accessibility';
 
 async function searchFor(page, query) {
     await page.goto('/study');
@@ -55,4 +56,20 @@ test('a font licence unfolds and folds away again', async ({ page }) => {
     await trigger.click();
 
     await expect(page.getByText(/Reserved Font Name Pretendard/)).toHaveCount(0);
+});
+
+for (const url of ['/study', '/topic/tenGods', '/topic/dayPillars', '/about']) {
+    test(`axe finds nothing serious on ${url}`, async ({ page }) => {
+        await page.goto(url);
+        await page.getByRole('heading').first().waitFor();
+
+        await expectNoSeriousViolations(page);
+    });
+}
+
+test('axe finds nothing serious in search results', async ({ page }) => {
+    await searchFor(page, 'gap');
+    await page.getByRole('button', { name: 'Gap-Ja, Day pillar' }).waitFor();
+
+    await expectNoSeriousViolations(page);
 });

@@ -7,7 +7,7 @@ export const ELEMENTS = ['wood', 'fire', 'earth', 'metal', 'water'] as const;
 export type Element = (typeof ELEMENTS)[number];
 
 /** The hanja of `ELEMENTS`, index for index. */
-export const ELEMENT_HANJA = '木火土金水';
+const ELEMENT_HANJA = '木火土金水';
 
 export function parseElement(hanja: string): Element {
     return ELEMENTS[ELEMENT_HANJA.indexOf(hanja)];

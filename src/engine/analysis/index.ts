@@ -3,7 +3,7 @@ export { analysePillars, type PillarAnalysis } from './analysePillars';
 export { listPillars, type ByPosition, type LabelledPillar } from './positions';
 
 // Single concepts, each with the row or working behind it
-export { ELEMENTS, ELEMENT_HANJA, getBranchElement, getStemElement, getStemPolarity } from './elements';
+export { ELEMENTS, getBranchElement, getStemElement, getStemPolarity } from './elements';
 export type { Element, ElementRelation, Polarity } from './elements';
 export { getHiddenStems, getMainQi, HIDDEN_STEM_ROLES, type HiddenStem, type HiddenStemRole } from './hiddenStems';
 export { explainTenGod, getBranchTenGod, getTenGod, TEN_GODS } from './tenGods';

@@ -31,6 +31,20 @@ test('a column offers every reading of its pillar as a term', async () => {
     ]);
 });
 
+test('a row label opens the overview of its row', async () => {
+    await renderChart();
+
+    fireEvent.press(within(screen.getByTestId('pillar-board')).getByText('Stage'));
+
+    expect(screen.getByRole('heading', { name: 'Twelve life stages' })).toBeOnTheScreen();
+});
+
+test('"Back to now" is hidden while the current periods are selected', async () => {
+    await renderChart();
+
+    expect(screen.queryByText('Back to now')).toBeNull();
+});
+
 test('a tile names its element', async () => {
     await renderChart();
 

@@ -32,7 +32,7 @@ test('a day pillar opens its own page', async () => {
 test('a search result names its category', async () => {
     await searchFor('도화');
 
-    expect(screen.getByRole('button', { name: 'Year, Twelve spirit stars' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Year Star, Twelve spirit stars' })).toBeOnTheScreen();
 });
 
 test('a search without results says so', async () => {

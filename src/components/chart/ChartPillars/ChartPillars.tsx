@@ -1,9 +1,9 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import { findLuckInteractions, type Pillars } from '@/engine';
 import { useCurrentChart } from '@/hooks/useCurrentChart';
 import { useSelectedLuck } from '@/hooks/useSelectedLuck';
-import { useSetting } from '@/hooks/useSettings';
 import type { ChartColumn } from '@/types/chartColumn';
 import CloseCalls from '../CloseCalls/CloseCalls';
 import LuckSwitch from '../LuckSwitch/LuckSwitch';
@@ -19,11 +19,14 @@ function readLuckColumns(pillars: Pillars, columns: ChartColumn[]) {
     return { ...findLuckInteractions(pillars, luckPillars), columns: [...columns].reverse() };
 }
 
+interface ChartPillarsProps {
+    isLuckBesideChart: boolean;
+}
+
 /** The open chart's board and, while the switch is on, the selected luck pillars with their relations and stars. */
-export default function ChartPillars() {
+export default function ChartPillars({ isLuckBesideChart }: ChartPillarsProps) {
     const { t } = useTranslation('chart');
     const { profile, chart } = useCurrentChart();
-    const isLuckBesideChart = useSetting('isLuckBesideChart');
     // Deferred, so that the strips show a tap before the relation lines are drawn again.
     const columns = useDeferredValue(useSelectedLuck().columns);
     const luck = useMemo(
@@ -35,7 +38,11 @@ export default function ChartPillars() {
         <>
             <PillarBoard analysis={chart} birth={profile} luck={luck} accessory={LUCK_SWITCH} />
             <CloseCalls key={profile.updatedAt} />
-            {luck && <StarCard title={t('luck.stars')} columns={columns} matches={luck.starMatches} />}
+            {luck && (
+                <BelowFold>
+                    <StarCard title={t('luck.stars')} columns={columns} matches={luck.starMatches} />
+                </BelowFold>
+            )}
         </>
     );
 }

@@ -21,7 +21,12 @@ export default function ColumnCell({ concept, metrics, label, tone }: ColumnCell
 
     return (
         <TermButton concept={concept} style={[styles.cell, { height: metrics.rowHeight }]}>
-            <CellText variant={metrics.textVariant} tone={tone} maxFontSizeMultiplier={metrics.fontScale}>
+            <CellText
+                variant={metrics.textVariant}
+                tone={tone}
+                hasTwoLines={metrics.hasTwoLineRows}
+                maxFontSizeMultiplier={metrics.fontScale}
+            >
                 {label ?? getTitle(concept.key, language)}
             </CellText>
         </TermButton>

@@ -3,11 +3,8 @@ import TermButton from '@/components/terms/TermButton/TermButton';
 import AppText from '@/components/ui/AppText/AppText';
 import { UNKNOWN_VALUE } from '@/Constants';
 import type { GlossaryKey } from '@/types/glossary';
-import type { ColumnMetrics } from '../PillarBoard/columnMetrics';
+import { type ColumnMetrics, isTileRow } from '../PillarBoard/columnMetrics';
 import { styles } from './EmptyPillarCells.styles';
-
-const COMPACT_ROWS = ['stemTenGod', 'stem', 'branch', 'branchTenGod', 'hiddenStems', 'lifeStage', 'twelveStar'];
-const ROWS = [...COMPACT_ROWS, 'napeum'];
 
 interface EmptyPillarCellsProps {
     /** The glossary entry that explains why there is no pillar. */
@@ -22,8 +19,8 @@ export default function EmptyPillarCells({ causeKey, metrics }: EmptyPillarCells
 
     return (
         <TermButton concept={{ key: causeKey }}>
-            {(metrics.isCompact ? COMPACT_ROWS : ROWS).map((row) => (
-                <View key={row} style={row === 'stem' || row === 'branch' ? tileStyle : rowStyle}>
+            {metrics.rows.map((row) => (
+                <View key={row} style={isTileRow(row) ? tileStyle : rowStyle}>
                     <AppText tone="secondary" isDense>
                         {UNKNOWN_VALUE}
                     </AppText>

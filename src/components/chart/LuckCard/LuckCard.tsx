@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import AppText from '@/components/ui/AppText/AppText';
 import Card from '@/components/ui/Card/Card';
 import type { LuckItem } from '@/content/luckItems';
@@ -50,8 +51,10 @@ export default function LuckCard() {
                     <RangeNotice />
                 )}
             </LuckHeading>
-            <LuckStrip {...monthly} onSelect={handleSelectMonth} />
-            <LuckDetails />
+            <BelowFold>
+                <LuckStrip {...monthly} onSelect={handleSelectMonth} />
+                <LuckDetails />
+            </BelowFold>
         </Card>
     );
 }

@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
         minHeight: Sizes.touchTarget,
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 2,
+        gap: 1,
         paddingVertical: 2,
         borderWidth: 1.5,
         borderRadius: Radii.tile,

@@ -13,7 +13,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import CellText from '../CellText/CellText';
 import { styles } from './LuckCell.styles';
 
-const TILE_SIZE = 26;
+const TILE_SIZE = 24;
 
 interface LuckCellProps {
     item: LuckItem;
@@ -73,7 +73,7 @@ export default memo(function LuckCell({
             {pillar && !isCompact && (
                 <>
                     <View style={styles.flexibleRow}>
-                        <CellText>{tenGod}</CellText>
+                        <CellText hasTwoLines>{tenGod}</CellText>
                     </View>
                     <Tile kind="stem" index={pillar.stem} size={TILE_SIZE} />
                     <Tile kind="branch" index={pillar.branch} size={TILE_SIZE} />

@@ -54,7 +54,7 @@ export default memo(function LuckDetailRow({ label, pillar }: ChartColumn<LuckCo
             </View>
             {concepts?.map((concept, index) => (
                 <TermButton key={index} concept={concept} style={styles.term}>
-                    <CellText variant={language === 'ko' ? 'caption' : 'micro'}>
+                    <CellText variant={language === 'ko' ? 'caption' : 'micro'} hasTwoLines>
                         {getTermShortTitle(concept.key, language)}
                     </CellText>
                 </TermButton>

@@ -4,7 +4,7 @@ import { TERM_COLUMN_WIDTH } from '../LuckDetailRow/LuckDetailRow.styles';
 
 export const styles = StyleSheet.create({
     panel: {
-        marginTop: Spacing.small,
+        margin: Spacing.small,
         paddingHorizontal: Spacing.medium - Spacing.small,
         paddingTop: Spacing.gutter,
         paddingBottom: Spacing.tight,

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
@@ -11,9 +12,9 @@ import { styles } from './LuckDetails.styles';
 const TERM_COLUMNS = ['stem', 'branch', 'lifeStage', 'twelveStar'] as const;
 
 /** The terms of the selected periods. A luck cell is one control, so its terms are opened from here. */
-export default function LuckDetails() {
+export default memo(function LuckDetails() {
     const { t } = useTranslation('chart');
-    const { columns, monthly } = useSelectedLuck();
+    const { columns, monthly } = useDeferredValue(useSelectedLuck());
 
     return (
         <View style={styles.panel}>
@@ -23,7 +24,7 @@ export default function LuckDetails() {
                 </AppText>
                 {TERM_COLUMNS.map((column) => (
                     <View key={column} style={styles.termColumn}>
-                        <CellText tone="secondary">{t(`luck.detail.${column}`)}</CellText>
+                        <CellText tone="secondary">{t(`row.${column}`)}</CellText>
                     </View>
                 ))}
             </View>
@@ -38,4 +39,4 @@ export default function LuckDetails() {
             )}
         </View>
     );
-}
+});

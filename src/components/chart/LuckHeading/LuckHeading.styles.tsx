@@ -3,7 +3,7 @@ import { Spacing } from '@/Theme';
 
 export const styles = StyleSheet.create({
     row: {
-        paddingHorizontal: Spacing.medium - Spacing.small,
+        paddingHorizontal: Spacing.gutter,
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'space-between',

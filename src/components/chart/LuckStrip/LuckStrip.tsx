@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { getTermTitle } from '@/content/glossary';
 import { useCurrentChart } from '@/hooks/useCurrentChart';
@@ -15,7 +15,14 @@ interface LuckStripProps extends LuckStripState {
 }
 
 /** A row of luck periods that runs right to left and keeps the selected one in view. */
-export default function LuckStrip({ kind, items, selectedIndex, currentIndex, onSelect, isCompact }: LuckStripProps) {
+export default memo(function LuckStrip({
+    kind,
+    items,
+    selectedIndex,
+    currentIndex,
+    onSelect,
+    isCompact,
+}: LuckStripProps) {
     const language = useLanguage();
     const dayStem = useCurrentChart().chart.pillars.day.stem;
     const cellWidth = CELL_WIDTH * useDenseFontScale();
@@ -58,4 +65,4 @@ export default function LuckStrip({ kind, items, selectedIndex, currentIndex, on
             </View>
         </ScrollView>
     );
-}
+});

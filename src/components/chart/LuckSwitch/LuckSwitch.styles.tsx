@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Spacing } from '@/Theme';
+import { Sizes, Spacing } from '@/Theme';
 
 export const styles = StyleSheet.create({
-    control: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: Spacing.small },
+    control: { minHeight: Sizes.denseTouchTarget, flexDirection: 'row', alignItems: 'center', gap: Spacing.small },
 });

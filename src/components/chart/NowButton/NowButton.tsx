@@ -1,25 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
+import Icon from '@/components/ui/Icon/Icon';
 import Touchable from '@/components/ui/Touchable/Touchable';
-import { Spacing } from '@/Theme';
+import { Colors, FontSizes, Sizes } from '@/Theme';
 import { styles } from './NowButton.styles';
+
+const HIT_SLOP = (Sizes.touchTarget - Sizes.denseTouchTarget) / 2;
 
 interface NowButtonProps {
     onPress: () => void;
 }
 
-/** Selects today's periods. It is drawn like their labels, so it is also their legend. */
+/** Selects today's periods again. */
 export default function NowButton({ onPress }: NowButtonProps) {
     const { t } = useTranslation('chart');
 
     return (
-        <Touchable aria-label={t('luck.selectNow')} hitSlop={Spacing.gutter} onPress={onPress} style={styles.button}>
-            <View style={styles.pill}>
-                <AppText variant="caption" isBold isDense style={styles.label}>
-                    {t('luck.now')}
-                </AppText>
-            </View>
+        <Touchable aria-label={t('luck.selectNow')} hitSlop={HIT_SLOP} onPress={onPress} style={styles.button}>
+            <Icon name="today-outline" size={FontSizes.subtitle} color={Colors.accent} />
+            <AppText isBold isDense>
+                {t('luck.selectNow')}
+            </AppText>
         </Touchable>
     );
 }

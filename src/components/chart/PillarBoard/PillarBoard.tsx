@@ -12,6 +12,7 @@ import { Sizes, Spacing } from '@/Theme';
 import type { ChartColumn, ColumnLabel } from '@/types/chartColumn';
 import PillarColumn from '../PillarColumn/PillarColumn';
 import RelationLines from '../RelationLines/RelationLines';
+import RowLabels from '../RowLabels/RowLabels';
 import VoidLabel from '../VoidLabel/VoidLabel';
 import { getColumnMetrics } from './columnMetrics';
 import { styles } from './PillarBoard.styles';
@@ -39,12 +40,11 @@ export default memo(function PillarBoard({ analysis, birth, luck, accessory }: P
     const [width, setWidth] = useState(Math.min(windowWidth, Sizes.maxContentWidth) - HORIZONTAL_INSET);
 
     const columns = [...(luck?.columns ?? []), ...listNatalColumns(analysis.pillars)];
-    const columnWidth = width / columns.length;
     const metrics = useMemo(
-        () => getColumnMetrics(columnWidth, language, fontScale),
-        [columnWidth, language, fontScale],
+        () => getColumnMetrics(width, columns.length, language, fontScale),
+        [width, columns.length, language, fontScale],
     );
-    const grid = { columnLabels: luck ? LUCK_AND_PILLAR_COLUMN_ORDER : PILLAR_COLUMN_ORDER, columnWidth };
+    const grid = { columnLabels: luck ? LUCK_AND_PILLAR_COLUMN_ORDER : PILLAR_COLUMN_ORDER, metrics };
 
     function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
         // A hidden screen measures 0.
@@ -60,7 +60,15 @@ export default memo(function PillarBoard({ analysis, birth, luck, accessory }: P
                 {accessory}
             </View>
             <View onLayout={handleLayout} style={styles.columns}>
-                {luck && <View style={[styles.luckPanel, { width: luck.columns.length * columnWidth }]} />}
+                {metrics.rowLabelWidth > 0 && <RowLabels metrics={metrics} />}
+                {luck && (
+                    <View
+                        style={[
+                            styles.luckPanel,
+                            { left: metrics.rowLabelWidth, width: luck.columns.length * metrics.columnWidth },
+                        ]}
+                    />
+                )}
                 {columns.map((column) => (
                     <PillarColumn key={column.label} {...column} analysis={analysis} birth={birth} metrics={metrics} />
                 ))}

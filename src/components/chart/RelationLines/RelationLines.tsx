@@ -8,6 +8,7 @@ import { useDenseFontScale } from '@/hooks/useDenseFontScale';
 import { useLanguage } from '@/hooks/useLanguage';
 import { Sizes } from '@/Theme';
 import type { ColumnLabel } from '@/types/chartColumn';
+import type { ColumnMetrics } from '../PillarBoard/columnMetrics';
 import RelationLine from '../RelationLine/RelationLine';
 import { layOutLines } from './relationLayout';
 import { styles } from './RelationLines.styles';
@@ -21,10 +22,10 @@ interface RelationLinesProps {
     relations: Relation<ColumnLabel>[];
     /** The board's columns from left to right. */
     columnLabels: readonly ColumnLabel[];
-    columnWidth: number;
+    metrics: ColumnMetrics;
 }
 
-export default memo(function RelationLines({ title, relations, columnLabels, columnWidth }: RelationLinesProps) {
+export default memo(function RelationLines({ title, relations, columnLabels, metrics }: RelationLinesProps) {
     const { t } = useTranslation('chart');
     const language = useLanguage();
     const fontScale = useDenseFontScale();
@@ -34,7 +35,7 @@ export default memo(function RelationLines({ title, relations, columnLabels, col
         columnIndexes: members.map((member) => columnLabels.indexOf(member)),
         labelWidth: names[index].length * GLYPH_WIDTHS[language] * fontScale + LABEL_PADDING,
     }));
-    const layouts = layOutLines(requests, columnLabels.length, columnWidth);
+    const layouts = layOutLines(requests, columnLabels.length, metrics.columnWidth);
     const rowCount = Math.max(0, ...layouts.map(({ rowIndex }) => rowIndex + 1));
 
     return (
@@ -49,7 +50,7 @@ export default memo(function RelationLines({ title, relations, columnLabels, col
                     {t('board.noRelations')}
                 </AppText>
             )}
-            <View style={{ height: rowCount * Sizes.denseTouchTarget }}>
+            <View style={{ marginLeft: metrics.rowLabelWidth, height: rowCount * Sizes.denseTouchTarget }}>
                 {relations.map((relation, index) => (
                     <RelationLine key={index} relation={relation} name={names[index]} layout={layouts[index]} />
                 ))}

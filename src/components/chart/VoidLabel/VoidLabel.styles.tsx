@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { Colors, Radii, Spacing } from '@/Theme';
+import { Colors, Radii, Sizes, Spacing } from '@/Theme';
 
 export const styles = StyleSheet.create({
-    label: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: Spacing.small },
+    label: { minHeight: Sizes.denseTouchTarget, flexDirection: 'row', alignItems: 'center', gap: Spacing.small },
     ring: {
         paddingHorizontal: Spacing.tight,
         borderWidth: 1,

@@ -30,7 +30,7 @@ export default function ChartTabScreen({ subtitle, children }: ChartTabScreenPro
                 <RoundButton
                     icon="create-outline"
                     label={t('edit')}
-                    onPress={() => router.push(`/edit/${profile.id}`)}
+                    onPress={() => router.navigate(`/edit/${profile.id}`)}
                 />
             </TopBar>
             {children}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { type CharacterKind, formatCharacter, getCharacterElement } from '@/content/characters';
 import { useSetting } from '@/hooks/useSettings';
@@ -18,7 +19,7 @@ export interface TileProps {
 }
 
 /** A stem or branch on its element's colour, in the script chosen in Settings. */
-export default function Tile({ kind, index, size, caption }: TileProps) {
+export default memo(function Tile({ kind, index, size, caption }: TileProps) {
     const script = useSetting('script');
     const colors = ElementColors[getCharacterElement(kind, index)];
     const tileStyle = {
@@ -49,4 +50,4 @@ export default function Tile({ kind, index, size, caption }: TileProps) {
             )}
         </View>
     );
-}
+});

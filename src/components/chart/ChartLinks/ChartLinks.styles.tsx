@@ -2,5 +2,5 @@ import { StyleSheet } from 'react-native';
 import { Spacing } from '@/Theme';
 
 export const styles = StyleSheet.create({
-    links: { gap: 0, paddingVertical: Spacing.small },
+    card: { gap: 0, paddingVertical: Spacing.small },
 });
