@@ -53,17 +53,18 @@ function createStemBlocks(
 
 function buildYearWorking({ birth, evidence, pillars }: ExplainedBirth, wording: Wording): WorkingBlock[] {
     const { t, script } = wording;
-    const { sajuYear, jeol, nextJeol } = evidence.year;
+    const { sajuYear, jeol } = evidence.year;
     const calendarYear = evidence.solarDate.year;
     const elapsedYears = getSexagenaryIndex(pillars.year);
+    const isAfterStart = sajuYear === calendarYear;
+    const termStep = createTermStep(jeol, t('year.start'), wording);
+    const birthStep = createBirthStep(birth, evidence, wording);
     const steps = [
-        createTermStep(jeol, t('year.start'), wording),
-        createBirthStep(birth, evidence, wording),
-        createTermStep(nextJeol, t('year.end'), wording),
+        ...(isAfterStart ? [termStep, birthStep] : [birthStep, termStep]),
         {
             label: t('year.sajuYear'),
             value: String(sajuYear),
-            detail: t(sajuYear === calendarYear ? 'year.afterStart' : 'year.beforeStart', { calendarYear }),
+            detail: t(isAfterStart ? 'year.afterStart' : 'year.beforeStart', { calendarYear }),
         },
     ];
     const nodes = [

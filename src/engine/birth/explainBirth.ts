@@ -1,6 +1,6 @@
 import { type CivilDate, fromEpochDay } from '../calendar/gregorian';
 import { type LunarDate, toLunar } from '../calendar/lunar';
-import { getDayIndex, RAT_HOUR_START, toJulianDayNumber } from '../calendar/pillarCycles';
+import { getDayIndex, RAT_HOUR_START } from '../calendar/pillarCycles';
 import { getJeolOrdinal, getSajuYear } from '../calendar/solarTerms';
 import { getExactStartAge, getStartAge, isYangYear, type LuckDirection } from '../luck/majorLuck';
 import { getSexagenaryIndex, type Stem } from '../sexagenary';
@@ -14,8 +14,7 @@ import { resolveBirth, type ResolvedBirth } from './resolveBirth';
 export interface DayEvidence {
     /** The corrected date, or the solar date entered when the hour is unknown. */
     date: CivilDate;
-    julianDayNumber: number;
-    /** (`julianDayNumber` + 49) mod 60, where 0 is 甲子. */
+    /** (Julian day number + 49) mod 60, where 0 is 甲子. */
     sexagenaryIndex: number;
     /** Whether the `late` rule then moved the day pillar on by one. */
     advancedByRatHour: boolean;
@@ -44,8 +43,8 @@ export interface BirthEvidence {
     lunarDate: LunarDate;
     /** `null` when the hour is unknown: year, month and start age then use local noon. */
     clock: ClockEvidence | null;
-    /** `jeol` is the 입춘 that started `sajuYear`, and `nextJeol` the one that ended it. */
-    year: { sajuYear: number; jeol: BirthJeol; nextJeol: BirthJeol };
+    /** `jeol` is the 입춘 of the birth's calendar year; a birth before it belongs to the previous `sajuYear`. */
+    year: { sajuYear: number; jeol: BirthJeol };
     /** The birth lies between `jeol` and `nextJeol`. */
     month: { jeol: BirthJeol; nextJeol: BirthJeol };
     day: DayEvidence;
@@ -59,7 +58,6 @@ function explainDay({ correctedTime, epochDay, pillars }: ResolvedBirth): DayEvi
     const sexagenaryIndex = getDayIndex(correctedDay);
     return {
         date: fromEpochDay(correctedDay),
-        julianDayNumber: toJulianDayNumber(correctedDay),
         sexagenaryIndex,
         advancedByRatHour: getSexagenaryIndex(pillars.day) !== sexagenaryIndex,
     };
@@ -89,7 +87,7 @@ export function explainBirth(birth: Birth): BirthEvidence {
         solarDate,
         lunarDate: toLunar(solarDate.year, solarDate.month, solarDate.day),
         clock,
-        year: { sajuYear, jeol: getJeol(12 * sajuYear), nextJeol: getJeol(12 * (sajuYear + 1)) },
+        year: { sajuYear, jeol: getJeol(12 * solarDate.year) },
         month: { jeol: getJeol(resolved.monthOrdinal), nextJeol: getJeol(resolved.monthOrdinal + 1) },
         day: explainDay(resolved),
         appliedRatHourRule: clock?.correctedDateTime.hour === RAT_HOUR_START ? birth.ratHourRule : null,

@@ -27,7 +27,7 @@ export function getMonthPillar(monthOrdinal: number): Pillar {
     return getPillarByIndex(monthOrdinal - 12 * CYCLE_START_YEAR + FIRST_MONTH_INDEX);
 }
 
-export function toJulianDayNumber(epochDay: number): number {
+function toJulianDayNumber(epochDay: number): number {
     return epochDay + EPOCH_JULIAN_DAY_NUMBER;
 }
 

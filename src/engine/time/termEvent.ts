@@ -4,8 +4,6 @@ import { type CivilDateTime, toLocalDateTime } from './wallClock';
 /** One occurrence of a solar term. */
 export interface SolarTermEvent {
     id: SolarTermId;
-    /** Whether the term starts a month. */
-    isJeol: boolean;
     /** Epoch milliseconds. */
     instant: number;
     /** The wall clock at `instant` in the zone asked for, daylight saving included. */
@@ -16,7 +14,6 @@ export function getTermEvent(termOrdinal: number, timeZone: string | undefined):
     const instant = getTermInstant(termOrdinal);
     return {
         id: SOLAR_TERMS[termOrdinal % 24],
-        isJeol: termOrdinal % 2 === 0,
         instant,
         localDateTime: toLocalDateTime(instant, timeZone),
     };
