@@ -66,6 +66,11 @@ const CATEGORIES_WITH_OTHER_NAMES: GlossaryCategory[] = ['star', 'twelveStar', '
 // A lower-case alias is a romanization, kept for search only. Korean readers need no Latin alias.
 const SEARCH_ONLY_ALIAS_PATTERNS = { en: /^[a-z]/, ko: /^[A-Za-z]/ };
 
+/** An alias that several entries share names their group, as 재성 does the two Wealth gods. */
+function isGroupName(alias: string, category: GlossaryCategory): boolean {
+    return getCategoryEntries(category).filter(({ aliases }) => aliases?.includes(alias)).length > 1;
+}
+
 /** The aliases that add something to the names already in the entry's heading. */
 export function listDisplayedAliases(
     { category, aliases = [], hanja, title }: GlossaryEntry,
@@ -76,6 +81,9 @@ export function listDisplayedAliases(
     }
     const names = [hanja, title.en, title.ko];
     return aliases.filter(
-        (alias) => !SEARCH_ONLY_ALIAS_PATTERNS[language].test(alias) && !names.some((name) => name.includes(alias)),
+        (alias) =>
+            !SEARCH_ONLY_ALIAS_PATTERNS[language].test(alias) &&
+            !names.some((name) => name.includes(alias)) &&
+            !isGroupName(alias, category),
     );
 }

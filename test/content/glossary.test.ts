@@ -124,3 +124,7 @@ test('every entry is in exactly one study topic', () => {
 test('displayed aliases leave out romanizations and fragments of the name', () => {
     expect(listDisplayedAliases(getGlossaryEntry('twelveStar.canopy'), 'en')).toEqual(['Flowery Canopy', 'Hua Gai']);
 });
+
+test('the name of a group is not displayed as another name of one member', () => {
+    expect(listDisplayedAliases(getGlossaryEntry('tenGod.indirectOfficer'), 'ko')).toEqual(['칠살', '七殺']);
+});
