@@ -6,7 +6,7 @@ import { type ChartEntry, getChartIndex } from './chartIndex';
 import { getNoteEntriesByChart } from './noteIndex';
 import { createSearchTerm, type SearchTerm, splitSearchTerms } from './searchTerms';
 
-const EXCERPT_LEAD_LENGTH = 8;
+const EXCERPT_LEAD_LENGTH = 10;
 
 interface ChartSearch {
     isMatch: (entry: ChartEntry) => boolean;
@@ -17,8 +17,10 @@ interface ChartSearch {
 function createExcerpt(text: string, lowerCaseQuery: string): string {
     const matchOffset = text.toLowerCase().indexOf(lowerCaseQuery);
     const lead = Array.from(text.slice(0, matchOffset)).slice(-EXCERPT_LEAD_LENGTH).join('');
-    const ellipsis = lead.length < matchOffset ? '…' : '';
-    return (ellipsis + lead + text.slice(matchOffset)).replace(/\s+/g, ' ');
+    const isShortened = lead.length < matchOffset;
+    // A shortened lead drops its first word, which may be incomplete.
+    const prefix = isShortened ? `…${lead.replace(/^\S*\s/, '')}` : lead;
+    return (prefix + text.slice(matchOffset)).replace(/\s+/g, ' ');
 }
 
 function isPartOfSavedName(query: string, buckets: BucketList<ChartProfile>): boolean {

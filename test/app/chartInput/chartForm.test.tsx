@@ -1,8 +1,5 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { listRecords } from '@/services/storage/bucketList';
-import { createAppStore } from '@/store/appStore';
-import { loadCharts } from '@/store/chartsSlice';
 import { storedSettings } from '@/store/settingsSlice';
 import { DEFAULT_SETTINGS } from '@/types/settings';
 import { createId, createProfile } from '../../support/sampleCharts';
@@ -10,18 +7,24 @@ import { createServicesWithCharts } from '../support/createServicesWithCharts';
 import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// A save opens the chart, which takes longer to render than the whole form.
+jest.mock('@/components/library/SavedChartLayout/SavedChartLayout', () => () => null);
 
 const EDIT_URL = `/edit/${createId(1)}`;
-const ANIMATION_TIMEOUT_MS = 1000;
 
-function finishAnimations() {
-    return act(() => jest.advanceTimersByTimeAsync(ANIMATION_TIMEOUT_MS));
+function flushPromises() {
+    return act(() => jest.advanceTimersByTimeAsync(0));
 }
 
-/** Presses the last match, which is the dialog's when one is open. */
-async function pressControl(role, name) {
-    fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-    await finishAnimations();
+/** Finds the control by its text: a query by role and name is slow on this form. */
+async function pressControl(text) {
+    fireEvent.press(screen.getByText(text));
+    await flushPromises();
+}
+
+async function answerDialog(title, answer) {
+    await pressControl(answer);
+    await waitFor(() => expect(screen.queryAllByText(title).length).toBe(0));
 }
 
 async function typeText(label, text) {
@@ -30,15 +33,14 @@ async function typeText(label, text) {
 
 async function fillForm() {
     await typeText('Name', 'Example A');
-    await pressControl('radio', 'Male');
+    await pressControl('Male');
     await typeText('Birth date', '19900515');
     await typeText('Birth time', '1430');
 }
 
-async function readSavedCharts(services) {
-    const store = createAppStore(services);
-    await Promise.all([store.dispatch(loadCharts()), finishAnimations()]);
-    return listRecords(store.getState().charts.buckets);
+function readSavedCharts({ storage }) {
+    const text = storage.items.get('charts/0');
+    return text === undefined ? [] : JSON.parse(text).records;
 }
 
 async function createServicesWithDefaults(profiles) {
@@ -48,6 +50,12 @@ async function createServicesWithDefaults(profiles) {
 }
 
 describe('a new chart', () => {
+    test('says what the empty preview is for', async () => {
+        await renderApp('/new');
+
+        expect(screen.getByText(/The four pillars appear here/)).toBeOnTheScreen();
+    });
+
     test('previews its pillars and lunar date before the form is complete', async () => {
         await renderApp('/new');
 
@@ -61,9 +69,9 @@ describe('a new chart', () => {
         const services = await renderApp('/new', await createServicesWithDefaults([]));
         await fillForm();
 
-        await pressControl('button', 'Save');
+        await pressControl('Save');
 
-        expect(await readSavedCharts(services)).toMatchObject([{ trueSolar: true, ratHourRule: 'split' }]);
+        expect(readSavedCharts(services)).toMatchObject([{ trueSolar: true, ratHourRule: 'split' }]);
     });
 
     test('is saved once on a double tap', async () => {
@@ -75,9 +83,9 @@ describe('a new chart', () => {
             fireEvent.press(saveButton);
             fireEvent.press(saveButton);
         });
-        await finishAnimations();
+        await flushPromises();
 
-        const charts = await readSavedCharts(services);
+        const charts = readSavedCharts(services);
         expect(charts).toHaveLength(1);
         expect(screen).toHavePathname(`/chart/${charts[0].id}`);
     });
@@ -87,11 +95,11 @@ describe('a new chart', () => {
         await fillForm();
         jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
 
-        await pressControl('button', 'Save');
+        await pressControl('Save');
         expect(screen.getByRole('alert')).toHaveTextContent(/couldn't be saved/);
-        await pressControl('button', 'Save');
+        await pressControl('Save');
 
-        expect(await readSavedCharts(services)).toMatchObject([
+        expect(readSavedCharts(services)).toMatchObject([
             { name: 'Example A', birthDate: '1990-05-15', birthTime: '14:30' },
         ]);
     });
@@ -110,7 +118,7 @@ describe('a new chart', () => {
         const { dateTimePicker } = await renderApp('/new');
         dateTimePicker.openDialog.mockImplementation(({ onChange }) => onChange('1954-03-21'));
 
-        await pressControl('button', 'Pick a date');
+        await act(async () => fireEvent.press(screen.getByLabelText('Pick a date')));
 
         expect(screen.getByLabelText('Birth date')).toHaveDisplayValue('1954-03-21');
     });
@@ -139,11 +147,17 @@ describe('editing', () => {
         const services = await renderApp(EDIT_URL, await createServicesWithDefaults([profile]));
 
         await typeText('Name', 'Example B');
-        await pressControl('button', 'Save');
+        await pressControl('Save');
 
-        expect(await readSavedCharts(services)).toEqual([
-            { ...profile, name: 'Example B', updatedAt: expect.any(String) },
-        ]);
+        expect(readSavedCharts(services)).toEqual([{ ...profile, name: 'Example B', updatedAt: expect.any(String) }]);
+    });
+
+    test("says that a lunar date abroad is read on Korea's calendar", async () => {
+        const profile = createProfile({ calendarType: 'lunar', longitude: 116.4, timeZone: 'Asia/Shanghai' });
+
+        await renderApp(EDIT_URL, createServicesWithCharts([profile]));
+
+        expect(screen.getByText(/read on Korea's calendar/)).toBeOnTheScreen();
     });
 
     test('removes secondOccurrence once the time is no longer repeated', async () => {
@@ -151,16 +165,16 @@ describe('editing', () => {
         const services = await renderApp(EDIT_URL, createServicesWithCharts([profile]));
 
         await typeText('Birth time', '0430');
-        await pressControl('button', 'Save');
+        await pressControl('Save');
 
-        expect((await readSavedCharts(services))[0]).not.toHaveProperty('secondOccurrence');
+        expect(readSavedCharts(services)[0]).not.toHaveProperty('secondOccurrence');
     });
 
     test('does not ask again about a duplicate that was already accepted', async () => {
         await renderApp(EDIT_URL, createServicesWithCharts([createProfile(), createProfile({ id: createId(2) })]));
 
-        await pressControl('switch', 'True solar time');
-        await pressControl('button', 'Save');
+        await pressControl('Female');
+        await pressControl('Save');
 
         expect(screen).toHavePathname(`/chart/${createId(1)}`);
     });
@@ -171,11 +185,10 @@ describe('editing', () => {
     ])('answering %s to the delete confirmation leaves %d charts', async (answer, expectedCount) => {
         const services = await renderApp(EDIT_URL, createServicesWithCharts([createProfile()]));
 
-        await pressControl('button', 'Delete');
-        await pressControl('button', answer);
-        await waitFor(() => expect(screen.queryByText('Delete this chart?')).toBeNull());
+        fireEvent.press(screen.getByLabelText('Delete'));
+        await answerDialog('Delete this chart?', answer);
 
-        expect(await readSavedCharts(services)).toHaveLength(expectedCount);
+        expect(readSavedCharts(services)).toHaveLength(expectedCount);
     });
 });
 
@@ -188,9 +201,23 @@ test.each([
     await typeText('Name', 'Example A');
 
     act(() => router.back());
-    await finishAnimations();
-    await pressControl('button', answer);
-    await waitFor(() => expect(screen.queryByText('Discard changes?')).toBeNull());
+    await answerDialog('Discard changes?', answer);
 
     expect(screen).toHavePathname(expectedPathname);
+});
+
+test('a save that ends after the user has left does not navigate', async () => {
+    const { storage } = await renderApp('/settings');
+    let finishWrite;
+    jest.spyOn(storage, 'setItem').mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
+    act(() => router.push('/new'));
+    await fillForm();
+    await pressControl('Save');
+    act(() => router.back());
+    await answerDialog('Discard changes?', 'Discard');
+
+    finishWrite();
+    await flushPromises();
+
+    expect(screen).toHavePathname('/settings');
 });

@@ -57,7 +57,7 @@ describe('search', () => {
         );
     });
 
-    test('a match in a note is shown as a one-line excerpt', () => {
+    test('a match in a note is shown as a one-line excerpt that starts with a whole word', () => {
         const { isMatch, getNoteExcerpt } = createChartSearch('example move', toBuckets(profiles), toBuckets(notes));
         const [entry] = queryCharts(toBuckets(profiles), { isMatch, sort: 'recent', limit: 1 });
 

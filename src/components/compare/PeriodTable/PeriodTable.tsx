@@ -51,7 +51,7 @@ export default function PeriodTable({ periods, currentPeriod }: PeriodTableProps
                 <TermTile kind="stem" index={period.stem} size={TILE_SIZE} />
                 <TermTile kind="branch" index={period.branch} size={TILE_SIZE} />
             </View>
-            <AppText variant="caption" isBold={period === currentPeriod} style={styles.centered}>
+            <AppText variant="caption" isBold={period === currentPeriod} isDense style={styles.centered}>
                 {t(period === currentPeriod ? 'luck.currentStartAge' : 'luck.startAge', { age: period.startAge })}
             </AppText>
         </View>
