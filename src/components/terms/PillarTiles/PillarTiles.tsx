@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { formatPillarReading } from '@/content/characters';
 import type { Pillar } from '@/engine';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -16,6 +16,8 @@ export default function PillarTiles({ pillar, size, direction = 'row' }: PillarT
 
     return (
         <View
+            // VoiceOver ignores the label without this. On Android it would add a second stop inside a row.
+            accessible={Platform.OS === 'ios'}
             role="img"
             aria-label={formatPillarReading(pillar, language)}
             style={[styles.pair, { flexDirection: direction }]}
