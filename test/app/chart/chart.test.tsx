@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { createProfile } from '../../support/sampleCharts';
 import { createServicesWithCharts } from '../support/createServicesWithCharts';
 import { renderApp } from '../support/renderApp';
@@ -77,6 +77,7 @@ test('the monthly row says where term dates end', async () => {
 test('luck stays beside the chart after a restart', async () => {
     const services = await renderChart();
     fireEvent.press(screen.getByLabelText('Luck beside the chart'));
+    await act(() => jest.advanceTimersByTimeAsync(0));
     screen.unmount();
 
     await renderApp(CHART_URL, services);

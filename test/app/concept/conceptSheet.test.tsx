@@ -18,7 +18,7 @@ async function openTerm(url, key) {
 }
 
 function getOpenModal() {
-    return screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+    return screen.UNSAFE_queryAllByType(Modal).find(({ props }) => props.visible);
 }
 
 /** Android delivers its back button to an open modal as `onRequestClose`. */
