@@ -151,7 +151,7 @@ test.describe('luck beside the chart', () => {
 
         await page.getByRole('radio', { name: 'From 2027-04-05' }).click();
         await expect(page).toHaveURL(CHART_URL);
-        await page.getByRole('link', { name: 'Apr 2027 in Luck Calendar' }).click();
+        await page.getByRole('link', { name: 'Apr 2027 calendar' }).click();
 
         await expect(page.getByText('April 2027', { exact: true })).toBeVisible();
     });
