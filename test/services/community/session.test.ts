@@ -76,7 +76,7 @@ test('signing out does not abort a holidays request', async () => {
 
     await store.dispatch(loadHolidays(HOLIDAY_QUERY));
 
-    expect(JSON.stringify(store.getState().holidays)).toContain("Children's Day");
+    expect(Object.values(store.getState().holidays.caches)).toMatchObject([{ holidays }]);
 });
 
 test('a token left in the keychain by an earlier install is not a session', async () => {
