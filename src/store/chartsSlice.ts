@@ -41,7 +41,7 @@ export function saveChart(profile: ChartProfile): AppThunk<Promise<void>> {
     return enqueueStorageTask(writeChart(profile));
 }
 
-export type ChartLabels = Pick<ChartProfile, 'group' | 'favourite'>;
+type ChartLabels = Pick<ChartProfile, 'group' | 'favourite'>;
 
 /** Applies `labels` to the chart as it is when the write runs, so that an earlier queued change is not lost. */
 export function setChartLabels(id: string, labels: ChartLabels): AppThunk<Promise<void>> {

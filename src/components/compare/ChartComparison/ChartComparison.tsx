@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import StudyNotice from '@/components/terms/StudyNotice/StudyNotice';
 import Card from '@/components/ui/Card/Card';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
@@ -45,9 +46,11 @@ export default function ChartComparison({ secondProfile, onChangeChart }: ChartC
                     </Columns>
                 </Card>
                 <DayStemsCard first={first} second={second} />
-                <CrossRelationsCard first={first} second={second} />
-                <AlignedLuckCard first={first} second={second} />
-                <StudyNotice />
+                <BelowFold>
+                    <CrossRelationsCard first={first} second={second} />
+                    <AlignedLuckCard first={first} second={second} />
+                    <StudyNotice />
+                </BelowFold>
             </ScrollBody>
         </>
     );

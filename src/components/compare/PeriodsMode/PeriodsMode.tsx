@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import StudyNotice from '@/components/terms/StudyNotice/StudyNotice';
 import Card from '@/components/ui/Card/Card';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
@@ -52,8 +53,10 @@ export default function PeriodsMode({ periodIndexes, onSelectPeriods }: PeriodsM
                 <Card title={t('natalChart')}>
                     <CompactChart profile={profile} chart={chart} />
                 </Card>
-                <PeriodInteractionCards periods={periods} />
-                <StudyNotice />
+                <BelowFold>
+                    <PeriodInteractionCards periods={periods} />
+                    <StudyNotice />
+                </BelowFold>
             </ScrollBody>
         </>
     );
