@@ -83,6 +83,12 @@ test.describe('with saved charts', () => {
         await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden();
     });
 
+    test('opening the search focuses its field', async ({ page }) => {
+        await page.getByRole('button', { name: 'Search' }).click();
+
+        await expect(page.getByRole('searchbox')).toBeFocused();
+    });
+
     for (const [query, expectedName] of [
         ['ㅇㅅ', '예시 C'],
         ['1990.5.15', 'Example A'],
