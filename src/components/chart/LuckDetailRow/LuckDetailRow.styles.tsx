@@ -1,11 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Radii } from '@/Theme';
-
-export const TERM_COLUMN_WIDTH = '15.5%';
+import { Radii, Spacing } from '@/Theme';
 
 export const styles = StyleSheet.create({
-    row: { minHeight: 36, flexDirection: 'row', alignItems: 'center' },
-    tile: { alignSelf: 'stretch', justifyContent: 'center', paddingRight: 2 },
-    pillar: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
-    term: { width: TERM_COLUMN_WIDTH, alignSelf: 'stretch', justifyContent: 'center', borderRadius: Radii.input },
+    row: { flexDirection: 'row', alignItems: 'center', minHeight: 36 },
+    tiles: { flexDirection: 'row' },
+    tile: { paddingVertical: Spacing.small, paddingRight: 2 },
+    term: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', borderRadius: Radii.input },
 });

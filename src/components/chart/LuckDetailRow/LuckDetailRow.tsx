@@ -11,6 +11,7 @@ import { useCurrentChart } from '@/hooks/useCurrentChart';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { ChartColumn, LuckColumnLabel } from '@/types/chartColumn';
 import CellText from '../CellText/CellText';
+import LuckDetailHeader from '../LuckDetailHeader/LuckDetailHeader';
 import RowHeading from '../RowHeading/RowHeading';
 import { styles } from './LuckDetailRow.styles';
 
@@ -34,24 +35,27 @@ export default memo(function LuckDetailRow({ label, pillar }: ChartColumn<LuckCo
             aria-label={t('luck.selectedPeriod', { kind: getTermTitle(`luck.${label}`, language) })}
             style={styles.row}
         >
-            <RowHeading label={label} />
-            <View style={styles.pillar}>
-                {pillar ? (
-                    PARTS.map((part) => (
-                        <TermButton
-                            key={part}
-                            concept={{ key: getCharacterKey(part, pillar[part]) }}
-                            style={styles.tile}
-                        >
-                            <Tile kind={part} index={pillar[part]} size={TILE_SIZE} />
-                        </TermButton>
-                    ))
-                ) : (
-                    <AppText variant="caption" tone="secondary" isDense>
-                        {t('luck.beforeFirstPeriod')}
-                    </AppText>
+            <LuckDetailHeader>
+                <RowHeading label={label} />
+                {pillar && (
+                    <View style={styles.tiles}>
+                        {PARTS.map((part) => (
+                            <TermButton
+                                key={part}
+                                concept={{ key: getCharacterKey(part, pillar[part]) }}
+                                style={styles.tile}
+                            >
+                                <Tile kind={part} index={pillar[part]} size={TILE_SIZE} />
+                            </TermButton>
+                        ))}
+                    </View>
                 )}
-            </View>
+            </LuckDetailHeader>
+            {!pillar && (
+                <AppText variant="caption" tone="secondary" isDense>
+                    {t('luck.beforeFirstPeriod')}
+                </AppText>
+            )}
             {concepts?.map((concept, index) => (
                 <TermButton key={index} concept={concept} style={styles.term}>
                     <CellText variant={language === 'ko' ? 'caption' : 'micro'} hasTwoLines>

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { Colors, Radii, Spacing } from '@/Theme';
-import { TERM_COLUMN_WIDTH } from '../LuckDetailRow/LuckDetailRow.styles';
 
 export const styles = StyleSheet.create({
     panel: {
@@ -12,6 +11,5 @@ export const styles = StyleSheet.create({
         backgroundColor: Colors.bar,
     },
     headings: { flexDirection: 'row', alignItems: 'center' },
-    title: { flex: 1 },
-    termColumn: { width: TERM_COLUMN_WIDTH },
+    termColumn: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { formatDateTime } from '@/content/dateFormat';
 import { useSelectedLuck } from '@/hooks/useSelectedLuck';
 import CellText from '../CellText/CellText';
 import FactRow from '../FactRow/FactRow';
+import LuckDetailHeader from '../LuckDetailHeader/LuckDetailHeader';
 import LuckDetailRow from '../LuckDetailRow/LuckDetailRow';
 import { styles } from './LuckDetails.styles';
 
@@ -19,9 +20,11 @@ export default memo(function LuckDetails() {
     return (
         <View style={styles.panel}>
             <View style={styles.headings}>
-                <AppText role="heading" isBold isDense style={styles.title}>
-                    {t('luck.selected')}
-                </AppText>
+                <LuckDetailHeader>
+                    <AppText role="heading" variant="caption" isBold isDense>
+                        {t('luck.selected')}
+                    </AppText>
+                </LuckDetailHeader>
                 {TERM_COLUMNS.map((column) => (
                     <View key={column} style={styles.termColumn}>
                         <CellText tone="secondary">{t(`row.${column}`)}</CellText>
