@@ -10,6 +10,7 @@ import {
     type Pillar,
     type YearlyLuck,
 } from '@/engine';
+import { MONTH_KEYS } from './calendarFormat';
 import { formatDate } from './dateFormat';
 
 /** One cell of a luck strip. */
@@ -25,8 +26,8 @@ export interface LuckItem {
     description: string;
 }
 
-export function listMonthNames(t: TFunction<'chart'>): string[] {
-    return t('luck.monthNames', { returnObjects: true });
+export function formatShortMonth(t: TFunction<'chart'>, month: number): string {
+    return t(`shortMonths.${MONTH_KEYS[month - 1]}`, { ns: 'calendar' });
 }
 
 function listPeriodYears(timeline: LuckTimeline, period: MajorLuck | null): YearlyLuck[] {
@@ -62,14 +63,15 @@ export function listYearlyItems(timeline: LuckTimeline, period: MajorLuck | null
 }
 
 export function listMonthlyItems(timeline: LuckTimeline, year: number, t: TFunction<'chart'>): LuckItem[] {
-    const monthNames = listMonthNames(t);
     return listMonthlyLuck(year, timeline.timeZone).map((month) => {
         const start = month.jeol?.localDateTime;
         return {
             pillar: month,
             years: [year],
             month,
-            label: start ? t('luck.monthDay', { ...start, monthName: monthNames[start.month - 1] }) : UNKNOWN_VALUE,
+            label: start
+                ? t('luck.monthDay', { ...start, monthName: formatShortMonth(t, start.month) })
+                : UNKNOWN_VALUE,
             description: start
                 ? t('luck.monthlyCell', { date: formatDate(start) })
                 : t('luck.monthlyCellWithoutDate', { number: month.index + 1 }),

@@ -106,7 +106,11 @@ test.describe('on a small touch screen', () => {
         await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     }
 
-    test.beforeEach(({ page }) => page.goto('/calendar'));
+    test.beforeEach(async ({ page }) => {
+        await page.goto('/calendar');
+        // The page scrolls only once the cards below the grid have rendered.
+        await page.getByRole('group', { name: 'Selected day' }).waitFor();
+    });
 
     test('a horizontal swipe changes the month', async ({ page }) => {
         await dragOnGrid(page, -180, -20);

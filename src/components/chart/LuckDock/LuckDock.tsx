@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
 import Icon from '@/components/ui/Icon/Icon';
 import Touchable from '@/components/ui/Touchable/Touchable';
-import { listMonthNames } from '@/content/luckItems';
+import { formatShortMonth } from '@/content/luckItems';
 import { useLuckStrips } from '@/hooks/useLuckStrips';
 import { useOpenLuckCalendar } from '@/hooks/useOpenLuckCalendar';
 import { useSelectedLuck } from '@/hooks/useSelectedLuck';
@@ -39,7 +39,7 @@ export default function LuckDock() {
                         <AppText tone="accent" isBold isDense>
                             {t('luck.openCalendar', {
                                 year: monthStart.year,
-                                monthName: listMonthNames(t)[monthStart.month - 1],
+                                monthName: formatShortMonth(t, monthStart.month),
                             })}
                         </AppText>
                         <Icon name="chevron-forward" size={FontSizes.subtitle} color={Colors.accent} />

@@ -38,6 +38,7 @@ export default function HiddenStemStages({ pillar, gender }: HiddenStemStagesPro
                         <TermLabel
                             concept={createTenGodConcept(pillar.stem, 'stem', stem, gender)}
                             tone="secondary"
+                            variant="caption"
                             style={styles.term}
                         />
                         <TermLabel concept={createLifeStageConcept(stem, pillar.branch)} style={styles.term} />
