@@ -38,7 +38,7 @@ export default function HourCell({ hour, chart, isNow }: HourCellProps) {
                 variant="micro"
                 tone="secondary"
                 isDense
-                style={isNow && dayCellStyles.today}
+                style={isNow && [dayCellStyles.today, styles.now]}
             >
                 {timeRange}
             </AppText>

@@ -31,10 +31,16 @@ export default function MomentCard({ clock, now }: MomentCardProps) {
                 <AppText role="heading" variant="title" isDense>
                     {t('moment.title', { time: localTime })}
                 </AppText>
-                <AppText tone="secondary">{formatDate(localDateTime)}</AppText>
-                <AppText tone="secondary">{clockName}</AppText>
+                <AppText tone="secondary" isDense>
+                    {formatDate(localDateTime)}
+                </AppText>
+                <AppText tone="secondary" isDense>
+                    {clockName}
+                </AppText>
                 {correctedTime !== localTime && (
-                    <AppText tone="secondary">{t('moment.corrected', { time: correctedTime })}</AppText>
+                    <AppText tone="secondary" isDense>
+                        {t('moment.corrected', { time: correctedTime })}
+                    </AppText>
                 )}
             </View>
             {PILLAR_COLUMN_ORDER.map((position) => (

@@ -41,12 +41,12 @@ export default function MonthNavigation({ month, currentMonth, onStep, onSelect 
                     onPress={() => setIsPickerOpen(true)}
                     style={styles.titleButton}
                 >
-                    <AppText variant="subtitle" aria-live="polite" style={styles.title}>
+                    <AppText variant="subtitle" aria-live="polite" isDense style={styles.title}>
                         {title}
                     </AppText>
                     <Icon name="chevron-down" size={FontSizes.subtitle} color={Colors.accent} />
                 </Touchable>
-                <Chip label={t('today')} onPress={() => onSelect(currentMonth)} style={styles.today} />
+                <Chip label={t('today')} isDense onPress={() => onSelect(currentMonth)} style={styles.today} />
                 <RoundButton
                     icon="chevron-back"
                     label={t('previousMonth')}

@@ -14,5 +14,6 @@ export const styles = StyleSheet.create({
         alignContent: 'center',
         justifyContent: 'space-between',
         columnGap: Spacing.gutter,
+        paddingVertical: 2,
     },
 });

@@ -14,9 +14,11 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
     icon?: IconName;
     /** When defined, the chip is a checkbox; pass `role="radio"` for an exclusive choice. */
     isSelected?: boolean;
+    /** Limits the font scale, for a chip in a row that cannot wrap. */
+    isDense?: boolean;
 }
 
-export default function Chip({ label, icon, isSelected, style, ...touchableProps }: ChipProps) {
+export default function Chip({ label, icon, isSelected, isDense, style, ...touchableProps }: ChipProps) {
     const controlColor = useControlColor();
 
     return (
@@ -29,7 +31,12 @@ export default function Chip({ label, icon, isSelected, style, ...touchableProps
             {...touchableProps}
         >
             {icon && <Icon name={icon} size={FontSizes.subtitle} color={isSelected ? Colors.accent : Colors.text} />}
-            <AppText tone={isSelected ? 'accent' : 'primary'} isBold={isSelected} style={styles.label}>
+            <AppText
+                tone={isSelected ? 'accent' : 'primary'}
+                isBold={isSelected}
+                isDense={isDense}
+                style={styles.label}
+            >
                 {label}
             </AppText>
         </Touchable>

@@ -39,7 +39,12 @@ export default function Segments<Value extends string>({
                             onPress={() => onChange(option.value)}
                             style={[styles.segment, isSelected && styles.selected]}
                         >
-                            <AppText tone={isSelected ? 'accent' : 'primary'} isBold={isSelected} style={styles.label}>
+                            <AppText
+                                tone={isSelected ? 'accent' : 'primary'}
+                                isBold={isSelected}
+                                isDense={options.length > 2}
+                                style={styles.label}
+                            >
                                 {option.label}
                             </AppText>
                         </Touchable>
