@@ -70,6 +70,19 @@ test.describe('Graphs', () => {
         await expect(page.getByRole('radio', { name: 'From age 47, 2037' })).toBeChecked();
     });
 
+    test('an edit made from another tab redraws the graphs', async ({ page }) => {
+        await page.getByTestId('yearly-graph').waitFor();
+        await page.getByRole('tab', { name: 'Analysis' }).click();
+        await page.getByRole('button', { name: 'Edit' }).click();
+        await page.getByRole('radio', { name: 'Female' }).click();
+        await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+        await page.getByRole('tab', { name: 'Graphs' }).click();
+
+        // Backward from 입하 on 6 May: 9.5 days give a start age of 3.
+        await expect(page.getByTestId('yearly-graph')).toContainText('2023–2032');
+    });
+
     test('a period selected in Chart sets the years of the yearly graph', async ({ page }) => {
         await page.getByRole('tab', { name: 'Chart', exact: true }).click();
         await page.getByRole('radio', { name: 'From age 17, 2007' }).click();

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createProfile } from '../../support/sampleCharts';
 import { createServicesWithCharts } from '../support/createServicesWithCharts';
 import { renderApp } from '../support/renderApp';
@@ -25,6 +27,16 @@ async function pressFollowHeading() {
 function leaveTab() {
     act(() => router.navigate(`/chart/${PROFILE.id}/analysis`));
 }
+
+test('a tap on the northern mountain opens its Concept Sheet', async () => {
+    await renderCompass();
+
+    // The rose is 460 points wide in the preset's window.
+    act(() => fireGestureHandler(getByGestureTestId('rose-tap'), [{ state: State.ACTIVE, x: 230, y: 78 }]));
+    await advanceTime(0);
+
+    expect(screen.getByText('Ja, the Rat')).toBeOnTheScreen();
+});
 
 test('opening the tab requests no permission', async () => {
     const { requestPermission } = await renderCompass();
