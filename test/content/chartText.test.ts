@@ -18,7 +18,13 @@ test.each([
         'Female · Lunar 2023-02-01 (leap) · hour unknown · Solar 2023-03-22',
     ],
 ])('the subtitle of %j is "%s"', (overrides, expected) => {
-    expect(formatChartSubtitle(createProfile(overrides), t).replaceAll('\u00A0', ' ')).toBe(expected);
+    const subtitle = formatChartSubtitle(createProfile(overrides), t);
+
+    expect(subtitle.replaceAll('\u00A0', ' ').replaceAll('\u2011', '-')).toBe(expected);
+});
+
+test('the subtitle cannot wrap inside a date', () => {
+    expect(formatChartSubtitle(createProfile(), t)).toContain('Lunar\u00A01990\u201104\u201121');
 });
 
 describe('time rules', () => {
