@@ -30,7 +30,7 @@ export { type ClockSettings, DEFAULT_LONGITUDE } from './time/correction';
 export { listTimeZones } from './time/listTimeZones';
 export type { SolarTermEvent } from './time/termEvent';
 export { type CivilDateTime, toLocalDateTime } from './time/wallClock';
-export { type ClockOffset, DEFAULT_TIME_ZONE, isKnownTimeZone, TZDATA_VERSION } from './time/zoneHistory';
+export { type ClockOffset, DEFAULT_TIME_ZONE, TZDATA_VERSION } from './time/zoneHistory';
 
 // Major, yearly and monthly luck. Each luck period is itself a `Pillar`.
 export { type AlignedLuckSpan, alignMajorLuck } from './luck/alignMajorLuck';
@@ -75,6 +75,6 @@ export {
     parsePillars,
     type PillarsError,
     replaceDayPillar,
-    replaceStem,
+    repositionStem,
     replaceYearPillar,
 } from './calendar/eightCharacters';

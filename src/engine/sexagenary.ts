@@ -36,10 +36,7 @@ export function formatPillarHanja(pillar: Pillar): string {
     return STEMS[pillar.stem] + BRANCHES[pillar.branch];
 }
 
-export function parsePillarHanja(hanja: string): Pillar {
-    const pillar = SEXAGENARY_CYCLE.find((candidate) => formatPillarHanja(candidate) === hanja);
-    if (!pillar) {
-        throw new RangeError(`hanja must name one of the sixty pillars, received "${hanja}"`);
-    }
-    return pillar;
+/** Returns `undefined` when `hanja` names none of the sixty pillars. */
+export function parsePillarHanja(hanja: string): Pillar | undefined {
+    return SEXAGENARY_CYCLE.find((pillar) => formatPillarHanja(pillar) === hanja);
 }

@@ -1,6 +1,7 @@
 import { findPlace, listPlaces } from '@/content/places';
 import { searchPlaces, searchTimeZones } from '@/content/placeSearch';
-import { DEFAULT_LONGITUDE, isKnownTimeZone } from '@/engine';
+import { DEFAULT_LONGITUDE } from '@/engine';
+import { isKnownTimeZone } from '@/engine/time/zoneHistory';
 
 test.each([
     ['seoul', 'Seoul'],

@@ -37,7 +37,7 @@ export function formatPillarList(pillars) {
 }
 
 /** Formats epoch milliseconds as `YYYY-MM-DD HH:mm` in UTC. */
-export function formatTimestamp(timestamp: number) {
+function formatTimestamp(timestamp: number) {
     return new Date(timestamp).toISOString().slice(0, 16).replace('T', ' ');
 }
 

@@ -8,7 +8,7 @@ import {
     parsePillars,
     RAT_HOUR_RULES,
     replaceDayPillar,
-    replaceStem,
+    repositionStem,
     replaceYearPillar,
     STEMS,
 } from '@/engine';
@@ -58,7 +58,7 @@ test.each([
     ['庚午', '辛', '辛未'],
     ['辛未', '庚', '庚午'],
 ])('%s with the stem %s becomes %s', (hanja, stem, expected) => {
-    expect(formatPillarHanja(replaceStem(parsePillarHanja(hanja), STEMS.indexOf(stem)))).toBe(expected);
+    expect(formatPillarHanja(repositionStem(parsePillarHanja(hanja), STEMS.indexOf(stem)))).toBe(expected);
 });
 
 describe('parsePillars', () => {

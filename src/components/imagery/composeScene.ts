@@ -83,7 +83,7 @@ const BOAT_PLACEMENTS: Placement[] = [
 /** How far the sun sinks at dawn and dusk. */
 const LOW_SUN_OFFSET_Y = 26;
 
-function placeBackdrop(motif: Motif, haze = 0): SceneLayer {
+function positionBackdrop(motif: Motif, haze = 0): SceneLayer {
     return { motif, x: 0, y: 0, scale: 1, haze };
 }
 
@@ -105,30 +105,30 @@ function composeSite({ stem, branch }: Pillar, site: Placement, ground: Motif): 
 /** The layers of a chart's landscape from back to front, with one motif for each stem and each branch. */
 export function composeScene(pillars: Pillars): SceneLayer[] {
     const { season, light } = getImagerySetting(pillars);
-    const placeStem = (hanja: string, motif: Motif, placements: Placement[]): SceneLayer[] =>
+    const positionStem = (hanja: string, motif: Motif, placements: Placement[]): SceneLayer[] =>
         listPillars(pillars)
             .filter(({ pillar }) => STEMS[pillar.stem] === hanja)
             .map((_, index) => ({ ...placements[index], motif }))
             .reverse();
 
     const sunOffsetY = light === 'dawn' || light === 'dusk' ? LOW_SUN_OFFSET_Y : 0;
-    const boats = placeStem('壬', BOAT, BOAT_PLACEMENTS);
+    const boats = positionStem('壬', BOAT, BOAT_PLACEMENTS);
     const hasOpenWater = boats.length > 0;
     const sites = pillars.hour ? FOUR_PILLAR_SITES : THREE_PILLAR_SITES;
     const pillarsByDepth = [pillars.year, pillars.month, pillars.hour, pillars.day].filter((pillar) => pillar !== null);
 
     return [
-        placeBackdrop(SKY),
-        placeBackdrop(light === 'night' ? NIGHT_SKY : DAYLIT_SKY),
-        ...placeStem('丙', SUN, SUN_PLACEMENTS).map((sun) => ({ ...sun, y: sun.y + sunOffsetY })),
-        placeBackdrop(FAR_RIDGE, 0.55),
-        ...placeStem('戊', MOUNTAIN, MOUNTAIN_PLACEMENTS),
-        placeBackdrop(NEAR_RIDGE, 0.36),
-        ...placeStem('癸', RAIN_CLOUD, CLOUD_PLACEMENTS),
-        hasOpenWater ? placeBackdrop(OPEN_WATER, 0.1) : placeBackdrop(PLAIN, 0.34),
+        positionBackdrop(SKY),
+        positionBackdrop(light === 'night' ? NIGHT_SKY : DAYLIT_SKY),
+        ...positionStem('丙', SUN, SUN_PLACEMENTS).map((sun) => ({ ...sun, y: sun.y + sunOffsetY })),
+        positionBackdrop(FAR_RIDGE, 0.55),
+        ...positionStem('戊', MOUNTAIN, MOUNTAIN_PLACEMENTS),
+        positionBackdrop(NEAR_RIDGE, 0.36),
+        ...positionStem('癸', RAIN_CLOUD, CLOUD_PLACEMENTS),
+        hasOpenWater ? positionBackdrop(OPEN_WATER, 0.1) : positionBackdrop(PLAIN, 0.34),
         ...boats,
         ...pillarsByDepth.flatMap((pillar, index) => composeSite(pillar, sites[index], hasOpenWater ? HEADLAND : HILL)),
-        placeBackdrop(FOREGROUND_BANK),
-        placeBackdrop(SEASON_PARTICLES[season]),
+        positionBackdrop(FOREGROUND_BANK),
+        positionBackdrop(SEASON_PARTICLES[season]),
     ];
 }

@@ -15,13 +15,13 @@ export { getNapeum, getNapeumRow, type Napeum, type NapeumRow } from './napeum';
 export { getVoidBranches, getVoidRow, type VoidRow } from './void';
 
 // Relations
-export { findRelations, findRelationsBetween, type Relation } from './relations/findRelations';
+export { findRelations, type Relation } from './relations/findRelations';
 export { getRelationTable } from './relations/relationRules';
 export type { RelationKind, RelationRule, RelationVariant } from './relations/relationRules';
 
 // General spirit stars
 export { filterStarsByPillar, type StarMatch } from './stars/findStars';
-export { COMMON_STAR_KEYS, getStarRule, STAR_KEYS, type StarKey } from './stars/starRules';
+export { getStarRule, STAR_KEYS, type StarKey } from './stars/starRules';
 export type { LabelledSymbol } from './stars/starIndex';
 export type { StarBasis, StarRow, StarRule } from './stars/starNotation';
 export type { ChartSymbol } from './symbols';

@@ -1,4 +1,4 @@
-import { formatPillarHanja, getSexagenaryIndex, type Pillar, SEXAGENARY_CYCLE, type Stem } from '../sexagenary';
+import { parsePillarHanja, getSexagenaryIndex, type Pillar, type Stem } from '../sexagenary';
 import type { Pillars } from '../types';
 import { listHourPillarOptions, listMonthPillarOptions } from './pillarOptions';
 
@@ -45,7 +45,7 @@ export function listPillarsOfStem(stem: Stem): Pillar[] {
 }
 
 /** Replaces the stem. A branch of the other polarity becomes its neighbour: 子 and 丑, 寅 and 卯, and so on. */
-export function replaceStem(pillar: Pillar, stem: Stem): Pillar {
+export function repositionStem(pillar: Pillar, stem: Stem): Pillar {
     return listPillarsOfStem(stem)[Math.floor(pillar.branch / 2)];
 }
 
@@ -59,7 +59,7 @@ export function parsePillars(text: string): { pillars: Pillars } | { error: Pill
     const parsedPillars: Pillar[] = [];
     for (let offset = 0; offset < characters.length; offset += 2) {
         const hanja = characters.slice(offset, offset + 2);
-        const pillar = SEXAGENARY_CYCLE.find((candidate) => formatPillarHanja(candidate) === hanja);
+        const pillar = parsePillarHanja(hanja);
         if (!pillar) {
             return { error: { code: 'unknownPillar', text: hanja } };
         }

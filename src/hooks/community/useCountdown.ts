@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 const SECOND_MS = 1000;
 
 /** Counts down from mount. It reads the clock, because timers stop while the user is in their mail app. */
-export function useCountdown(durationSeconds: number): { remainingSeconds: number; restart: () => void } {
+export function useCountdown(durationSeconds: number): { remainingSeconds: number; restartCountdown: () => void } {
     const [startTime, setStartTime] = useState(Date.now);
     const [elapsedSeconds, setElapsedSeconds] = useState(0);
     const remainingSeconds = Math.max(0, durationSeconds - elapsedSeconds);
@@ -19,10 +19,10 @@ export function useCountdown(durationSeconds: number): { remainingSeconds: numbe
         }
     }, [isRunning, startTime]);
 
-    function restart() {
+    function restartCountdown() {
         setStartTime(Date.now());
         setElapsedSeconds(0);
     }
 
-    return { remainingSeconds, restart };
+    return { remainingSeconds, restartCountdown };
 }

@@ -8,7 +8,7 @@ import { useErrorMessages } from './useErrorMessages';
 
 /** A WebAuthn ceremony: options from the server, the system's prompt, then verification by the server. */
 export interface PasskeyCeremony {
-    start: () => void;
+    startCeremony: () => void;
     isBusy: boolean;
     errorMessage: string | undefined;
 }
@@ -18,7 +18,7 @@ function useCeremony(runSteps: () => Promise<void>): PasskeyCeremony {
     const [isBusy, setIsBusy] = useState(false);
     const [errorMessage, setErrorMessage] = useState<string>();
 
-    function start() {
+    function startCeremony() {
         setIsBusy(true);
         setErrorMessage(undefined);
         runSteps()
@@ -26,7 +26,7 @@ function useCeremony(runSteps: () => Promise<void>): PasskeyCeremony {
             .finally(() => setIsBusy(false));
     }
 
-    return { start, isBusy, errorMessage };
+    return { startCeremony, isBusy, errorMessage };
 }
 
 export function usePasskeySignIn(onVerified: (session: Session) => void): PasskeyCeremony {

@@ -6,7 +6,7 @@ import { toStorageItems } from '../../support/sampleCharts';
 const BLANK_PATH = '/blank-for-seeding';
 
 /** Replaces everything in the preview's storage with `items`. Navigate to the app afterwards. */
-export async function seedStorage(page: Page, items: Record<string, string>): Promise<void> {
+async function seedStorage(page: Page, items: Record<string, string>): Promise<void> {
     await page.route(`**${BLANK_PATH}`, (route) => route.fulfill({ contentType: 'text/html', body: '' }), { times: 1 });
     await page.goto(BLANK_PATH);
     await page.evaluate(

@@ -1,7 +1,7 @@
 import { HOURLY_LIMITS } from '@contract/limits';
 import { createApiClient, createMemberClient, generateEmail } from '../../support/apiClient';
 import { setUpApiServer, STORE_TYPES } from '../support/apiServer';
-import { formatOutcome, getOutcome, makeWrongCode, runSequentially } from '../support/requests';
+import { formatOutcome, getOutcome, createWrongCode, runSequentially } from '../support/requests';
 
 const EMAIL = 'learner@example.com';
 
@@ -16,7 +16,7 @@ describe.each(STORE_TYPES)('e-mail sign-in on the %s store', (storeType) => {
     }
 
     function enterWrongCodes(code: string, count: number) {
-        return runSequentially(count, () => verifyCode(makeWrongCode(code)));
+        return runSequentially(count, () => verifyCode(createWrongCode(code)));
     }
 
     test('a first sign-in creates a member with no nickname and returns a 256-bit token', async () => {
@@ -58,7 +58,7 @@ describe.each(STORE_TYPES)('e-mail sign-in on the %s store', (storeType) => {
             const email = index === 0 ? EMAIL : generateEmail();
             const replies = [
                 await sendCodeRequest(email),
-                await verifyCode(makeWrongCode(server.getLatestCode(email)), email),
+                await verifyCode(createWrongCode(server.getLatestCode(email)), email),
             ];
             return replies.map(({ status, body }) => ({ status, body }));
         });
@@ -66,7 +66,7 @@ describe.each(STORE_TYPES)('e-mail sign-in on the %s store', (storeType) => {
     });
 
     test('a wrong code is a 400', async () => {
-        expect(await getOutcome(verifyCode(makeWrongCode(await requestCode())))).toBe('400 codeWrong');
+        expect(await getOutcome(verifyCode(createWrongCode(await requestCode())))).toBe('400 codeWrong');
     });
 
     test('a code works once', async () => {

@@ -16,7 +16,7 @@ import {
     createComment,
     createPost,
     listComments,
-    makeWrongCode,
+    createWrongCode,
     POST_FIELDS,
     readPost,
     runConcurrently,
@@ -136,7 +136,7 @@ describe('simultaneous requests to two server processes', () => {
 
     test('of 20 wrong codes only 5 are compared', async () => {
         const { email, code } = await requestCode();
-        const credentials = { email, code: makeWrongCode(code) };
+        const credentials = { email, code: createWrongCode(code) };
         const responses = await runConcurrently(20, (index) =>
             connectGuest(index).post('/auth/email/verify', credentials),
         );

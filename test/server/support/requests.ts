@@ -80,6 +80,6 @@ export function countOutcomes(responses: ApiResponse[]): Record<string, number> 
     return counts;
 }
 
-export function makeWrongCode(code: string): string {
+export function createWrongCode(code: string): string {
     return String((Number(code[0]) + 1) % 10) + code.slice(1);
 }

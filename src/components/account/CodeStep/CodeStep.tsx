@@ -28,7 +28,7 @@ export default function CodeStep({ email, onVerified, onChangeEmail }: CodeStepP
     const language = useLanguage();
     const showOutcome = useRequestToast();
     const { formatError } = useErrorMessages();
-    const { remainingSeconds, restart: restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+    const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
     const [verifyCode, { isLoading: isVerifying }] = useVerifyCodeMutation();
     const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
     const [text, setText] = useState('');

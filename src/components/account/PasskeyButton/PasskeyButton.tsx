@@ -20,7 +20,7 @@ export default function PasskeyButton({ label, variant, ceremony }: PasskeyButto
                 variant={variant}
                 icon="finger-print"
                 isBusy={ceremony.isBusy}
-                onPress={ceremony.start}
+                onPress={ceremony.startCeremony}
             />
         </Field>
     ) : null;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import ChartPicker from '@/components/library/ChartPicker/ChartPicker';
 import Card from '@/components/ui/Card/Card';
 import Chip from '@/components/ui/Chip/Chip';
@@ -26,7 +25,6 @@ export default function ChartAttachmentField({ control, isReadOnly }: ChartAttac
     const [isPickerOpen, setIsPickerOpen] = useState(false);
 
     function handleOpenPicker() {
-        Keyboard.dismiss();
         setIsPickerOpen(true);
     }
 

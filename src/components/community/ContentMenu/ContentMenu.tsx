@@ -3,7 +3,6 @@ import type { Post } from '@contract/posts';
 import { useFocusEffect } from 'expo-router';
 import { type Ref, useCallback, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useRequireSignIn } from '@/hooks/community/useRequireSignIn';
 import { useMember } from '@/hooks/community/useSession';
 import { useSetBlockedMutation } from '@/store/community/accountApi';
@@ -42,7 +41,6 @@ export default function ContentMenu({ ref, onEditPost, onEditComment, onPostRemo
 
     useImperativeHandle(ref, () => ({
         open(selectedContent) {
-            Keyboard.dismiss();
             setContent(selectedContent);
             setOpenModal('menu');
         },

@@ -4,7 +4,7 @@ import Tile from '@/components/terms/Tile/Tile';
 import OptionGrid from '@/components/ui/OptionGrid/OptionGrid';
 import { getCharacterKey } from '@/content/characters';
 import { getTermTitle } from '@/content/glossary';
-import { listPillarsOfStem, type Pillar, replaceStem, STEMS } from '@/engine';
+import { listPillarsOfStem, type Pillar, repositionStem, STEMS } from '@/engine';
 import { useLanguage } from '@/hooks/useLanguage';
 import PillarOptions from '../PillarOptions/PillarOptions';
 import { styles } from './CyclePicker.styles';
@@ -33,7 +33,7 @@ export default function CyclePicker({ value, onChange }: CyclePickerProps) {
                 options={stemOptions}
                 columnCount={5}
                 value={value.stem}
-                onChange={(stem) => onChange(replaceStem(value, stem))}
+                onChange={(stem) => onChange(repositionStem(value, stem))}
             />
             <View style={styles.divider} />
             <PillarOptions

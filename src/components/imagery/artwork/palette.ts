@@ -101,7 +101,7 @@ export type ColorName =
     | 'sky'
     | 'horizon';
 
-function interpolate(from: number, to: number, ratio: number): number {
+function interpolateNumber(from: number, to: number, ratio: number): number {
     return from + (to - from) * ratio;
 }
 
@@ -123,7 +123,7 @@ export function createPalette({ season, light }: ImagerySetting, haze: number): 
     const colors = { ...surfaceColors, ...EMISSIVE_COLORS, ...lightColors, zenith, sky, horizon };
 
     const shadeChannel = (surface: number, low: number, high: number, far: number) =>
-        interpolate(interpolate(low, high, surface / 255), far, haze);
+        interpolateNumber(interpolateNumber(low, high, surface / 255), far, haze);
     return (name) =>
         name in surfaceColors ? blendColors([colors[name], shadow, highlight, hazeColor], shadeChannel) : colors[name];
 }

@@ -78,7 +78,7 @@ export function traceConifer(x: number, y: number, height: number): string {
 }
 
 /** A tiled roof with upturned eaves; `y` is its lower edge. */
-export function traceRoof(x: number, y: number, halfWidth: number, height: number): string {
+function traceRoof(x: number, y: number, halfWidth: number, height: number): string {
     const formatVertex = (across: number, up: number) => formatPoint({ x: x + across * halfWidth, y: y - up * height });
     return [
         `M${formatVertex(-1, 0.42)}Q${formatVertex(-0.66, 0.36)} ${formatVertex(-0.56, 1)}`,

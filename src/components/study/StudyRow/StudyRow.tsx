@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
 import Touchable from '@/components/ui/Touchable/Touchable';
 import { styles } from './StudyRow.styles';
@@ -16,14 +16,8 @@ interface StudyRowProps {
 }
 
 export default function StudyRow({ title, otherNames, category, excerpt, tiles, testID, onPress }: StudyRowProps) {
-    function handlePress() {
-        // The search keyboard would otherwise cover the Concept Sheet.
-        Keyboard.dismiss();
-        onPress();
-    }
-
     return (
-        <Touchable testID={testID} aria-label={`${title}, ${category}`} onPress={handlePress} style={styles.row}>
+        <Touchable testID={testID} aria-label={`${title}, ${category}`} onPress={onPress} style={styles.row}>
             <View style={styles.heading}>
                 {tiles}
                 <View style={styles.names}>
