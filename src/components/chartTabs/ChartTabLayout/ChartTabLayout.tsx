@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import DeferredNavigator from '@/components/shell/DeferredNavigator/DeferredNavigator';
 import TabBar, { type TabDefinition } from '@/components/ui/TabBar/TabBar';
 import type { ChartProfile } from '@/types/chartProfile';
 import CurrentChartProvider from '../CurrentChartProvider/CurrentChartProvider';
@@ -26,6 +27,7 @@ export default function ChartTabLayout({ profile }: ChartTabLayoutProps) {
             <Tabs
                 backBehavior="none"
                 screenOptions={{ headerShown: false }}
+                layout={(layoutProps) => <DeferredNavigator {...layoutProps} />}
                 screenLayout={({ children }) => <FocusedLuckProvider>{children}</FocusedLuckProvider>}
                 tabBar={(tabBarProps) => <TabBar tabs={tabs} hasLabels {...tabBarProps} />}
             />

@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import ConceptSheet from '@/components/concept/ConceptSheet/ConceptSheet';
 import { Colors } from '@/Theme';
+import DeferredNavigator from '../DeferredNavigator/DeferredNavigator';
 
 const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: Colors.screen } };
 
@@ -17,7 +18,7 @@ export default function RootStack() {
     return (
         <ThemeProvider value={NAVIGATION_THEME}>
             <StatusBar style="light" />
-            <Stack screenOptions={SCREEN_OPTIONS} />
+            <Stack screenOptions={SCREEN_OPTIONS} layout={(layoutProps) => <DeferredNavigator {...layoutProps} />} />
             <ConceptSheet />
         </ThemeProvider>
     );

@@ -1,6 +1,7 @@
 import { Tabs, useSegments } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import TabBar, { type TabDefinition } from '@/components/ui/TabBar/TabBar';
+import DeferredNavigator from '../DeferredNavigator/DeferredNavigator';
 
 export default function RootTabLayout() {
     const { t } = useTranslation();
@@ -17,6 +18,7 @@ export default function RootTabLayout() {
     return (
         <Tabs
             screenOptions={{ headerShown: false }}
+            layout={(layoutProps) => <DeferredNavigator {...layoutProps} />}
             tabBar={(tabBarProps) => (isDetailScreen ? null : <TabBar tabs={tabs} {...tabBarProps} />)}
         />
     );

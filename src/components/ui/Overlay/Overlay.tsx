@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import Modal, { type ModalProps } from 'react-native-modal';
@@ -51,7 +51,9 @@ function MountedOverlay({ label, onClose, onHidden, children, ...modalProps }: O
  */
 export default function Overlay({ onHidden, ...overlayProps }: OverlayProps) {
     const [isMounted, setIsMounted] = useState(false);
-    if (overlayProps.isVisible && !isMounted) {
+    // Only mounting is a background render. Updates stay synchronous, as controlled text fields require.
+    const isDeferredVisible = useDeferredValue(overlayProps.isVisible, false);
+    if (overlayProps.isVisible && isDeferredVisible && !isMounted) {
         setIsMounted(true);
     }
 
