@@ -3,14 +3,7 @@ import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import Card from '@/components/ui/Card/Card';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import { formatDate } from '@/content/dateFormat';
-import {
-    addMonths,
-    type CivilDate,
-    type ClockSettings,
-    getCalendarMonth,
-    type PillarAnalysis,
-    toLocalDateTime,
-} from '@/engine';
+import { type CivilDate, type ClockSettings, getCalendarMonth, type PillarAnalysis, toLocalDateTime } from '@/engine';
 import { useCalendarSelection } from '@/hooks/useCalendarSelection';
 import { useHolidayTitles } from '@/hooks/useHolidayTitles';
 import { useScrollReveal } from '@/hooks/useScrollReveal';
@@ -39,7 +32,7 @@ interface PillarCalendarProps {
 export default function PillarCalendar({ clock, chart, now, header }: PillarCalendarProps) {
     const { timeZone } = clock;
     const today = toLocalDateTime(now, timeZone);
-    const { selectedDate, selectDate, selectMonth } = useCalendarSelection(today);
+    const { selectedDate, selectDate, selectMonth, stepMonth } = useCalendarSelection(today);
     const { year, month } = selectedDate;
     const calendarMonth = useMemo(() => getCalendarMonth(year, month, timeZone), [year, month, timeZone]);
     const holidayTitles = useHolidayTitles(year, now);
@@ -55,20 +48,13 @@ export default function PillarCalendar({ clock, chart, now, header }: PillarCale
         [selectDate, revealBelowAnchor],
     );
 
-    function handleStep(monthCount: number) {
-        const nextMonth = addMonths(selectedDate, monthCount);
-        if (nextMonth) {
-            selectMonth(nextMonth);
-        }
-    }
-
     return (
         <ScrollBody {...scrollViewProps}>
             {header}
             <Card onLayout={handleAnchorLayout} style={styles.monthCard}>
-                <MonthNavigation month={selectedDate} currentMonth={today} onStep={handleStep} onSelect={selectMonth} />
+                <MonthNavigation month={selectedDate} currentMonth={today} onStep={stepMonth} onSelect={selectMonth} />
                 <MonthPillars calendarMonth={calendarMonth} chart={chart} />
-                <MonthSwipeArea onStep={handleStep}>
+                <MonthSwipeArea onStep={stepMonth}>
                     <MonthGrid
                         weeks={calendarMonth.weeks}
                         today={today}

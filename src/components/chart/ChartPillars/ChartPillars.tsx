@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import { findLuckInteractions, type Pillars } from '@/engine';
@@ -27,8 +27,7 @@ interface ChartPillarsProps {
 export default function ChartPillars({ isLuckBesideChart }: ChartPillarsProps) {
     const { t } = useTranslation('chart');
     const { profile, chart } = useCurrentChart();
-    // Deferred, so that the strips show a tap before the relation lines are drawn again.
-    const columns = useDeferredValue(useSelectedLuck().columns);
+    const { columns } = useSelectedLuck();
     const luck = useMemo(
         () => (isLuckBesideChart ? readLuckColumns(chart.pillars, columns) : undefined),
         [isLuckBesideChart, chart, columns],

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
@@ -15,7 +15,7 @@ const TERM_COLUMNS = ['stem', 'branch', 'lifeStage', 'twelveStar'] as const;
 /** The terms of the selected periods. A luck cell is one control, so its terms are opened from here. */
 export default memo(function LuckDetails() {
     const { t } = useTranslation('chart');
-    const { columns, monthly } = useDeferredValue(useSelectedLuck());
+    const { columns, monthly } = useSelectedLuck();
 
     return (
         <View style={styles.panel}>

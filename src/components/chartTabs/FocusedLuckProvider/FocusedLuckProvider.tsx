@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useCurrentChart } from '@/hooks/useCurrentChart';
 import { LuckSelectionContext, useLuckSelection } from '@/hooks/useLuckSelection';
 
@@ -7,7 +7,7 @@ interface FocusedLuckProviderProps {
     children: ReactNode;
 }
 
-/** Passes the luck selection to a tab only while it is focused, so a selection re-renders no hidden tab. */
+/** Passes the luck selection to the focused tab in a background render, and re-renders no hidden tab for it. */
 export default function FocusedLuckProvider({ children }: FocusedLuckProviderProps) {
     const isFocused = useIsFocused();
     const { chart } = useCurrentChart();
@@ -17,6 +17,8 @@ export default function FocusedLuckProvider({ children }: FocusedLuckProviderPro
     if (provided.chart !== chart || (isFocused && provided.selection !== selection)) {
         setProvided({ chart, selection });
     }
+    const deferred = useDeferredValue(provided);
+    const rendered = deferred.chart === chart ? deferred : provided;
 
-    return <LuckSelectionContext value={provided.selection}>{children}</LuckSelectionContext>;
+    return <LuckSelectionContext value={rendered.selection}>{children}</LuckSelectionContext>;
 }

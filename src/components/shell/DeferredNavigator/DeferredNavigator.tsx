@@ -11,10 +11,11 @@ interface DeferredNavigatorProps {
  * while the next one renders in an interruptible background render.
  */
 export default function DeferredNavigator({ state, children }: DeferredNavigatorProps) {
-    const deferredRoutes = useDeferredValue(state.routes);
-    const deferredChildren = useDeferredValue(children);
-    // After a native back gesture the screen is already gone, and the native stack must not be given its route again.
-    const hasRemovedRoute = deferredRoutes.some(({ key }) => !state.routes.some((route) => route.key === key));
+    const focusedKey = state.routes[state.index].key;
+    const previousKey = useDeferredValue(focusedKey);
+    const previousChildren = useDeferredValue(children);
+    // A pop is not deferred: after a back gesture, the native stack has already removed the previous screen.
+    const isPending = previousKey !== focusedKey && state.routes.some(({ key }) => key === previousKey);
 
-    return hasRemovedRoute ? children : deferredChildren;
+    return isPending ? previousChildren : children;
 }

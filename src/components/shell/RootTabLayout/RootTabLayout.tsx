@@ -1,12 +1,16 @@
-import { Tabs, useSegments } from 'expo-router';
+import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
+import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import TabBar, { type TabDefinition } from '@/components/ui/TabBar/TabBar';
 import DeferredNavigator from '../DeferredNavigator/DeferredNavigator';
 
+/** Whether the focused tab shows a screen other than its first. */
+function hasDetailScreen({ routes, index }: NavigationState): boolean {
+    return (getFocusedRouteNameFromRoute(routes[index]) ?? 'index') !== 'index';
+}
+
 export default function RootTabLayout() {
     const { t } = useTranslation();
-    const [group, , detailSegment]: string[] = useSegments();
-    const isDetailScreen = group === '(tabs)' && detailSegment !== undefined;
     const tabs: TabDefinition[] = [
         { routeName: 'index', label: t('tabs.charts'), icon: 'albums-outline', activeIcon: 'albums' },
         { routeName: 'calendar', label: t('tabs.calendar'), icon: 'calendar-outline', activeIcon: 'calendar' },
@@ -19,7 +23,9 @@ export default function RootTabLayout() {
         <Tabs
             screenOptions={{ headerShown: false }}
             layout={(layoutProps) => <DeferredNavigator {...layoutProps} />}
-            tabBar={(tabBarProps) => (isDetailScreen ? null : <TabBar tabs={tabs} {...tabBarProps} />)}
+            tabBar={(tabBarProps) =>
+                hasDetailScreen(tabBarProps.state) ? null : <TabBar tabs={tabs} {...tabBarProps} />
+            }
         />
     );
 }
