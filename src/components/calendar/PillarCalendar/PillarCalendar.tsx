@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback, useMemo } from 'react';
-import BelowFold from '@/components/drawing/BelowFold/BelowFold';
+import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import Card from '@/components/ui/Card/Card';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import { formatDate } from '@/content/dateFormat';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import BelowFold from '@/components/drawing/BelowFold/BelowFold';
+import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import { findLuckInteractions, type Pillars } from '@/engine';
 import { useCurrentChart } from '@/hooks/useCurrentChart';
 import { useSelectedLuck } from '@/hooks/useSelectedLuck';

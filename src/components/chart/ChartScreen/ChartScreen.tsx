@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChartTabScreen from '@/components/chartTabs/ChartTabScreen/ChartTabScreen';
-import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import StudyNotice from '@/components/terms/StudyNotice/StudyNotice';
+import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import { formatChartSubtitle } from '@/content/chartSubtitle';
 import { useCurrentChart } from '@/hooks/useCurrentChart';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import AppText from '@/components/ui/AppText/AppText';
+import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import Card from '@/components/ui/Card/Card';
 import type { LuckItem } from '@/content/luckItems';
 import { useCurrentChart } from '@/hooks/useCurrentChart';

@@ -1,4 +1,4 @@
-import BelowFold from '@/components/drawing/BelowFold/BelowFold';
+import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import { BRANCHES, computeClimate, type Pillars } from '@/engine';
 import { listClimateFactors } from '../climateFactors';
 import ClimateGaugeCard from '../ClimateGaugeCard/ClimateGaugeCard';

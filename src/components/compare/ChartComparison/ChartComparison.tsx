@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import StudyNotice from '@/components/terms/StudyNotice/StudyNotice';
+import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import Card from '@/components/ui/Card/Card';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import { computeChart } from '@/engine';

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChartTabScreen from '@/components/chartTabs/ChartTabScreen/ChartTabScreen';
-import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import AppText from '@/components/ui/AppText/AppText';
+import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import Segments from '@/components/ui/Segments/Segments';
 import { listNatalStars, listPeriodStars, STAR_SETS, type StarSet } from '@/content/compassStars';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import StudyNotice from '@/components/terms/StudyNotice/StudyNotice';
 import AppText from '@/components/ui/AppText/AppText';
+import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import Card from '@/components/ui/Card/Card';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import { getDayPillarContent } from '@/content/dayPillars';

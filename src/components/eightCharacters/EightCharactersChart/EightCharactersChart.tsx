@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import PillarBoard from '@/components/chart/PillarBoard/PillarBoard';
-import BelowFold from '@/components/drawing/BelowFold/BelowFold';
+import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import ScrollBody from '@/components/ui/ScrollBody/ScrollBody';
 import Segments from '@/components/ui/Segments/Segments';
 import { analysePillars, type Gender, GENDERS, type Pillars } from '@/engine';
