@@ -131,3 +131,11 @@ test.describe('on a small touch screen', () => {
         await expect(page.getByRole('heading', { name: 'Tuesday 2 February' })).toBeInViewport();
     });
 });
+
+test('a double tap on Next month steps two months', async ({ page }) => {
+    await page.goto('/calendar');
+
+    await page.getByRole('button', { name: 'Next month' }).dblclick();
+
+    await expect(getMonthTitle(page)).toContainText('April 2027');
+});

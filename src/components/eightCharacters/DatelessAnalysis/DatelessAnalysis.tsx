@@ -32,7 +32,7 @@ export default memo(function DatelessAnalysis({ analysis }: DatelessAnalysisProp
                     icon="person-outline"
                     title={t('dayPillar.title', { pillar: formatPillar(pillars.day, script) })}
                     description={t('dayPillar.description')}
-                    onPress={() => router.push(`/day-pillar/${getSexagenaryIndex(pillars.day)}`)}
+                    onPress={() => router.navigate(`/day-pillar/${getSexagenaryIndex(pillars.day)}`)}
                 />
             </Card>
             <AnalysisSections pillars={pillars} />
