@@ -30,8 +30,9 @@ function getSelectedCell(page: Page, stripName: string) {
     return page.getByRole('radiogroup', { name: stripName }).getByRole('radio', { checked: true });
 }
 
-function showLuckBesideChart(page: Page) {
-    return page.getByRole('switch', { name: 'Luck beside the chart' }).click();
+async function showLuckBesideChart(page: Page) {
+    await page.getByRole('switch', { name: 'Luck beside the chart' }).click();
+    await expect(page.getByTestId('pillar:major')).toBeVisible();
 }
 
 test('acceptance 4: the hour column and hour relations show dashes when the hour is unknown', async ({ page }) => {
