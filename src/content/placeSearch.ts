@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { listTimeZones } from '@/engine';
 import type { Place } from '@/types/place';
 import { listPlaces } from './places';
@@ -37,6 +38,9 @@ function createPlaceText(text: string): SearchText {
     return createSearchText(text.replace(/[./_]/g, ' '));
 }
 
+/** Memoised, because many places share a region. */
+const getDistinctTexts = weakMapMemoize((...texts: string[]) => [...new Set(texts)].map(createPlaceText));
+
 /** 경상북도 → 경북 */
 function abbreviateProvince(name: string): string {
     return name.replace(/^(.).([남북])도$/, '$1$2');
@@ -52,8 +56,8 @@ function getPlaceIndex(): IndexEntry<Place>[] {
         const { name, region } = place;
         return {
             item: place,
-            names: [name.en, name.ko, abbreviateWords(name.en), abbreviateProvince(name.ko)].map(createPlaceText),
-            regions: [region.en, region.ko, abbreviateProvince(region.ko)].map(createPlaceText),
+            names: getDistinctTexts(name.en, name.ko, abbreviateWords(name.en), abbreviateProvince(name.ko)),
+            regions: getDistinctTexts(region.en, region.ko, abbreviateProvince(region.ko)),
         };
     });
     return placeIndex;

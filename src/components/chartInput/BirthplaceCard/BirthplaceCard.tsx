@@ -9,7 +9,8 @@ import type { ChartFormValues } from '@/services/chartForm/chartFormValues';
 import type { Place } from '@/types/place';
 import CustomPlaceFields from '../CustomPlaceFields/CustomPlaceFields';
 import FormNote from '../FormNote/FormNote';
-import SearchSelect, { type SelectOption } from '../SearchSelect/SearchSelect';
+import type { SelectOption } from '../OptionList/OptionList';
+import SearchSelect from '../SearchSelect/SearchSelect';
 
 function findPlaceById(placeId: string | null): Place | undefined {
     return listPlaces().find(({ id }) => id === placeId);
@@ -50,7 +51,8 @@ export default function BirthplaceCard() {
                 label={t('place.label')}
                 selectedOption={selectedPlace ? toOption(selectedPlace) : customOption}
                 pinnedOption={customOption}
-                searchOptions={(query) => searchPlaces(query).map(toOption)}
+                searchItems={searchPlaces}
+                toOption={toOption}
                 searchPlaceholder={t('place.search')}
                 emptyMessage={t('place.noResults')}
                 onSelect={handleSelect}

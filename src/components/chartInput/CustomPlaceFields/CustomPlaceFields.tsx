@@ -6,7 +6,8 @@ import { useLanguage } from '@/hooks/useLanguage';
 import type { ChartFormValues } from '@/services/chartForm/chartFormValues';
 import FormNote from '../FormNote/FormNote';
 import NumericField from '../NumericField/NumericField';
-import SearchSelect, { type SelectOption } from '../SearchSelect/SearchSelect';
+import type { SelectOption } from '../OptionList/OptionList';
+import SearchSelect from '../SearchSelect/SearchSelect';
 
 const EXAMPLE_PLACE_COUNT = 3;
 /** Western China, the farthest land from its zone's meridian, is just over 3 hours from it. */
@@ -39,7 +40,8 @@ export default function CustomPlaceFields() {
                         ? toOption({ timeZone: field.value, places: [] })
                         : { id: '', title: t('timeZone.none') }
                 }
-                searchOptions={(query) => searchTimeZones(query).map(toOption)}
+                searchItems={searchTimeZones}
+                toOption={toOption}
                 searchPlaceholder={t('timeZone.search')}
                 emptyMessage={t('timeZone.noResults')}
                 hint={t('timeZone.hint')}

@@ -11,6 +11,4 @@ export const styles = StyleSheet.create({
     },
     invalid: { borderColor: Colors.error },
     search: { paddingHorizontal: Spacing.medium, paddingBottom: Spacing.small },
-    option: { paddingHorizontal: Spacing.medium, paddingVertical: Spacing.small },
-    empty: { padding: Spacing.large, textAlign: 'center' },
 });

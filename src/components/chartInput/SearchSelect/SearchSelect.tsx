@@ -1,77 +1,44 @@
-import { type ReactElement, useRef, useState } from 'react';
-import { FlatList, Keyboard, View } from 'react-native';
-import AppText from '@/components/ui/AppText/AppText';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import Field from '@/components/ui/Field/Field';
 import Icon from '@/components/ui/Icon/Icon';
 import ListRow from '@/components/ui/ListRow/ListRow';
 import SearchField from '@/components/ui/SearchField/SearchField';
 import Sheet from '@/components/ui/Sheet/Sheet';
 import { Colors, Sizes } from '@/Theme';
-import type { IconName } from '@/types/icon';
+import OptionList, { type OptionListProps } from '../OptionList/OptionList';
 import { styles } from './SearchSelect.styles';
 
-export interface SelectOption {
-    id: string;
-    title: string;
-    description?: string;
-    /** Drawn at the right. */
-    value?: string;
-    icon?: IconName;
-}
-
-interface SearchSelectProps {
+interface SearchSelectProps<Item> extends Omit<OptionListProps<Item>, 'query'> {
     label: string;
-    selectedOption: SelectOption;
-    /** Listed above the results of every query. */
-    pinnedOption?: SelectOption;
-    searchOptions: (query: string) => SelectOption[];
     searchPlaceholder: string;
-    emptyMessage: string;
     hint?: string;
     error?: string;
-    onSelect: (id: string) => void;
 }
 
 /** A field whose value is chosen from a searchable list in a sheet. */
-export default function SearchSelect({
+export default function SearchSelect<Item>({
     label,
-    selectedOption,
-    pinnedOption,
-    searchOptions,
     searchPlaceholder,
-    emptyMessage,
     hint,
     error,
     onSelect,
-}: SearchSelectProps) {
-    const listRef = useRef<FlatList<SelectOption>>(null);
+    ...listProps
+}: SearchSelectProps<Item>) {
     const [isOpen, setIsOpen] = useState(false);
-    const [search, setSearch] = useState({ query: '', options: [] as SelectOption[] });
-    const { id: selectedId, ...selectedRow } = selectedOption;
-
-    function handleChangeQuery(query: string) {
-        setSearch({ query, options: searchOptions(query) });
-        listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }
+    const [query, setQuery] = useState('');
+    const { id: _id, ...selectedRow } = listProps.selectedOption;
 
     function handleOpen() {
         Keyboard.dismiss();
-        handleChangeQuery('');
+        setQuery('');
         setIsOpen(true);
     }
 
-    function renderOption({ id, ...row }: SelectOption): ReactElement {
-        return (
-            <ListRow
-                {...row}
-                accessory={id === selectedId && <Icon name="checkmark" size={Sizes.smallIcon} color={Colors.accent} />}
-                onPress={() => {
-                    setIsOpen(false);
-                    onSelect(id);
-                }}
-                style={styles.option}
-            />
-        );
+    function handleSelect(id: string) {
+        setIsOpen(false);
+        onSelect(id);
     }
 
     return (
@@ -87,29 +54,11 @@ export default function SearchSelect({
             </Field>
             <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)} isFullHeight>
                 <View style={styles.search}>
-                    <SearchField
-                        query={search.query}
-                        onChangeQuery={handleChangeQuery}
-                        placeholder={searchPlaceholder}
-                    />
+                    <SearchField query={query} onChangeQuery={setQuery} placeholder={searchPlaceholder} />
                 </View>
-                <FlatList
-                    ref={listRef}
-                    data={search.options}
-                    // Index keys reuse the mounted rows for each new set of results.
-                    keyExtractor={(_option, index) => String(index)}
-                    renderItem={({ item }) => renderOption(item)}
-                    ListHeaderComponent={pinnedOption && renderOption(pinnedOption)}
-                    ListEmptyComponent={
-                        <AppText role="status" variant="reading" tone="secondary" style={styles.empty}>
-                            {emptyMessage}
-                        </AppText>
-                    }
-                    initialNumToRender={14}
-                    windowSize={3}
-                    keyboardShouldPersistTaps="handled"
-                    onScrollBeginDrag={Keyboard.dismiss}
-                />
+                <BelowFold>
+                    <OptionList {...listProps} query={query} onSelect={handleSelect} />
+                </BelowFold>
             </Sheet>
         </View>
     );

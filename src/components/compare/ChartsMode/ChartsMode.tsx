@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { memo, startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChartPicker from '@/components/library/ChartPicker/ChartPicker';
 import Button from '@/components/ui/Button/Button';
@@ -17,7 +17,7 @@ interface ChartsModeProps {
     onSelectChart: (id: string) => void;
 }
 
-export default function ChartsMode({ secondChartId, onSelectChart }: ChartsModeProps) {
+function ChartsMode({ secondChartId, onSelectChart }: ChartsModeProps) {
     const { t } = useTranslation(['compare', 'library']);
     const router = useRouter();
     const { profile } = useCurrentChart();
@@ -29,7 +29,7 @@ export default function ChartsMode({ secondChartId, onSelectChart }: ChartsModeP
 
     function handleSelect({ id }: ChartProfile) {
         setIsPickerOpen(false);
-        onSelectChart(id);
+        startTransition(() => onSelectChart(id));
     }
 
     if (isOnlyChart) {
@@ -55,3 +55,5 @@ export default function ChartsMode({ secondChartId, onSelectChart }: ChartsModeP
         </>
     );
 }
+
+export default memo(ChartsMode);

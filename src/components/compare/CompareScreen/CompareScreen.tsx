@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import CurrentChartProvider from '@/components/chartTabs/CurrentChartProvider/CurrentChartProvider';
@@ -19,6 +19,8 @@ export default function CompareScreen() {
     const { id } = useLocalSearchParams<{ id: string }>();
     const goBack = useGoBack(`/chart/${id}`);
     const [mode, setMode] = useState<(typeof MODES)[number]>('charts');
+    // The segment responds to the press before the mode's cards are rendered.
+    const deferredMode = useDeferredValue(mode);
     // Both selections live here so that they survive a change of mode.
     const [secondChartId, setSecondChartId] = useState<string>();
     const [periodIndexes, setPeriodIndexes] = useState<number[]>();
@@ -38,7 +40,7 @@ export default function CompareScreen() {
                         />
                     </View>
                     <CurrentChartProvider profile={profile}>
-                        {mode === 'charts' ? (
+                        {deferredMode === 'charts' ? (
                             <ChartsMode secondChartId={secondChartId} onSelectChart={setSecondChartId} />
                         ) : (
                             <PeriodsMode periodIndexes={periodIndexes} onSelectPeriods={setPeriodIndexes} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import StudyNotice from '@/components/terms/StudyNotice/StudyNotice';
@@ -25,7 +26,7 @@ function getDefaultIndexes({ daewoon }: ComputedChart, currentPeriod: MajorLuck 
     return [index, index + 1];
 }
 
-export default function PeriodsMode({ periodIndexes, onSelectPeriods }: PeriodsModeProps) {
+function PeriodsMode({ periodIndexes, onSelectPeriods }: PeriodsModeProps) {
     const { t } = useTranslation('compare');
     const { profile, chart } = useCurrentChart();
     const currentPeriod = findLuckAt(chart, useNow()).major;
@@ -61,3 +62,5 @@ export default function PeriodsMode({ periodIndexes, onSelectPeriods }: PeriodsM
         </>
     );
 }
+
+export default memo(PeriodsMode);

@@ -1,9 +1,9 @@
-import { memo, useCallback, useRef, useState } from 'react';
+import { memo, startTransition, useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import ConfirmDialog from '@/components/ui/ConfirmDialog/ConfirmDialog';
 import { type ChartAction, useChartActions } from '@/hooks/useChartActions';
-import type { ChartCriteria } from '@/hooks/useChartResults';
+import type { ChartCriteria, ChartResult } from '@/hooks/useChartResults';
 import type { ChartProfile } from '@/types/chartProfile';
 import ChartMenu from '../ChartMenu/ChartMenu';
 import ChartResultList from '../ChartResultList/ChartResultList';
@@ -29,8 +29,16 @@ function ChartList({ criteria }: ChartListProps) {
 
     const handleOpenMenu = useCallback((profile: ChartProfile) => {
         Keyboard.dismiss();
-        setMenuProfile(profile);
+        // A transition renders the sheet in short tasks.
+        startTransition(() => setMenuProfile(profile));
     }, []);
+
+    const renderResult = useCallback(
+        (result: ChartResult) => (
+            <ChartRow {...result} onAction={runAction} onOpenMenu={handleOpenMenu} onActivate={handleActivateRow} />
+        ),
+        [runAction, handleOpenMenu, handleActivateRow],
+    );
 
     function handleMenuHidden(profile: ChartProfile, action: ChartAction | null) {
         setMenuProfile(null);
@@ -44,14 +52,7 @@ function ChartList({ criteria }: ChartListProps) {
             <ChartResultList
                 criteria={criteria}
                 contentStyle={floatingButtonStyles.clearance}
-                renderResult={(result) => (
-                    <ChartRow
-                        {...result}
-                        onAction={runAction}
-                        onOpenMenu={handleOpenMenu}
-                        onActivate={handleActivateRow}
-                    />
-                )}
+                renderResult={renderResult}
             />
             {menuProfile && (
                 <ChartMenu profile={menuProfile} onHidden={(action) => handleMenuHidden(menuProfile, action)} />

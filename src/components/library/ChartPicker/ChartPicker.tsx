@@ -1,6 +1,7 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import BelowFold from '@/components/drawing/BelowFold/BelowFold';
 import SearchField from '@/components/ui/SearchField/SearchField';
 import Touchable from '@/components/ui/Touchable/Touchable';
 import type { ChartCriteria } from '@/hooks/useChartResults';
@@ -24,21 +25,22 @@ export default function ChartPicker({ excludedId, onSelect }: ChartPickerProps) 
         () => ({ query, sort, isIncluded: ({ id }) => id !== excludedId }),
         [query, sort, excludedId],
     );
-    const deferredCriteria = useDeferredValue(criteria);
 
     return (
         <>
             <View style={styles.search}>
                 <SearchField query={query} onChangeQuery={setQuery} placeholder={t('searchPlaceholder')} />
             </View>
-            <ChartResultList
-                criteria={deferredCriteria}
-                renderResult={(result) => (
-                    <Touchable onPress={() => onSelect(result.entry.profile)} style={styles.row}>
-                        <ChartSummary {...result} />
-                    </Touchable>
-                )}
-            />
+            <BelowFold>
+                <ChartResultList
+                    criteria={criteria}
+                    renderResult={(result) => (
+                        <Touchable onPress={() => onSelect(result.entry.profile)} style={styles.row}>
+                            <ChartSummary {...result} />
+                        </Touchable>
+                    )}
+                />
+            </BelowFold>
         </>
     );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, type StyleProp, type ViewStyle } from 'react-native';
 import EmptyState from '@/components/ui/EmptyState/EmptyState';
@@ -16,7 +16,7 @@ interface ChartResultListProps {
     contentStyle?: StyleProp<ViewStyle>;
 }
 
-export default function ChartResultList({ criteria, renderResult, contentStyle }: ChartResultListProps) {
+function ChartResultList({ criteria, renderResult, contentStyle }: ChartResultListProps) {
     const { t } = useTranslation('library');
     const listRef = useRef<FlatList<ChartResult>>(null);
     const { results, loadNextPage, isLoading } = useChartResults(criteria);
@@ -49,3 +49,5 @@ export default function ChartResultList({ criteria, renderResult, contentStyle }
         />
     );
 }
+
+export default memo(ChartResultList);
