@@ -3,9 +3,9 @@ import type { FileExchange } from '@/services/FileExchange';
 
 /** Downloads the file in place of the share sheet. */
 export const browserFileExchange: FileExchange = {
-    async shareJsonFile(fileName, text) {
+    async shareJsonFile(fileName, chunks) {
         const link = document.createElement('a');
-        link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+        link.href = URL.createObjectURL(new Blob([...chunks], { type: 'application/json' }));
         link.download = fileName;
         link.click();
         URL.revokeObjectURL(link.href);

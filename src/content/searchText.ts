@@ -32,6 +32,17 @@ export function createSearchText(text: string): SearchText {
     };
 }
 
+/** One text that `rankMatch` matches whenever it matches any of `texts`. */
+export function joinSearchTexts(texts: SearchText[]): SearchText {
+    const joinForm = (form: keyof SearchText) => texts.map((text) => text[form]).join('\n');
+    return {
+        words: joinForm('words'),
+        compact: joinForm('compact'),
+        jamo: joinForm('jamo'),
+        initials: joinForm('initials'),
+    };
+}
+
 function rankByPosition(text: string, query: string): number | null {
     if (text.startsWith(query)) {
         return text === query ? MatchRank.exact : MatchRank.prefix;

@@ -5,6 +5,9 @@ import { importBackup, type ImportReport } from '@/store/backupThunks';
 import { useAppDispatch } from './useAppStore';
 import { useServices } from './useServices';
 
+/** Bounds the number of renders that an import causes, whatever its size. */
+const PROGRESS_STEP_COUNT = 50;
+
 type ImportErrorCode = BackupFileErrorCode | 'tooLarge' | 'readFailed' | 'chartsFull' | 'notesFull' | 'storageFailed';
 
 type ImportState =
@@ -24,7 +27,15 @@ export function useBackupImport() {
     const dispatch = useAppDispatch();
     const { files } = useServices();
     const [state, setState] = useState<ImportState>({ status: 'idle' });
-    const showProgress = (progress: number) => setState({ status: 'running', progress });
+
+    function showProgress(fraction: number) {
+        const progress = Math.round(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
+        setState((previous) =>
+            previous.status === 'running' && previous.progress === progress
+                ? previous
+                : { status: 'running', progress },
+        );
+    }
 
     async function pickAndImport(): Promise<ImportState> {
         const file = await files.pickFile(MAX_FILE_BYTES).catch(() => null);

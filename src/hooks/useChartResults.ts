@@ -34,11 +34,11 @@ export function useChartResults(criteria: ChartCriteria) {
     );
     const results = useMemo((): ChartResult[] => {
         const isMatch = (entry: ChartEntry) => isIncluded(entry.profile) && search.isMatch(entry);
-        return queryCharts(charts.buckets, { isMatch, sort, limit }).map((entry) => ({
+        return queryCharts(search.candidateBuckets, { isMatch, sort, limit }).map((entry) => ({
             entry,
             noteExcerpt: search.getNoteExcerpt(entry),
         }));
-    }, [charts.buckets, search, isIncluded, sort, limit]);
+    }, [search, isIncluded, sort, limit]);
 
     function loadNextPage() {
         if (results.length === limit) {

@@ -5,8 +5,8 @@ import type { AppThunk } from '@/store/appStore';
 import { useAppDispatch } from './useAppStore';
 import { useServices } from './useServices';
 
-/** Shares the result of `createText` as `<baseName>-YYYY-MM-DD.json`. */
-export function useFileExport(baseName: string, createText: () => AppThunk<Promise<string>>) {
+/** Shares the result of `createChunks` as `<baseName>-YYYY-MM-DD.json`. */
+export function useFileExport(baseName: string, createChunks: () => AppThunk<Promise<Iterable<string>>>) {
     const { t } = useTranslation('backup');
     const dispatch = useAppDispatch();
     const { files, showToast } = useServices();
@@ -16,8 +16,8 @@ export function useFileExport(baseName: string, createText: () => AppThunk<Promi
         setIsPreparing(true);
         try {
             // The busy state ends before sharing, because `shareJsonFile` may never settle.
-            const text = await dispatch(createText()).finally(() => setIsPreparing(false));
-            await files.shareJsonFile(`${baseName}-${formatISO(Date.now(), { representation: 'date' })}.json`, text);
+            const chunks = await dispatch(createChunks()).finally(() => setIsPreparing(false));
+            await files.shareJsonFile(`${baseName}-${formatISO(Date.now(), { representation: 'date' })}.json`, chunks);
         } catch {
             showToast(t('export.failed'));
         }

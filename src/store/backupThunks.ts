@@ -9,7 +9,7 @@ import type { AppThunk } from './appStore';
 import { commitChartBuckets } from './chartsSlice';
 import { getLoadedBuckets } from './createBucketSlice';
 import { enqueueStorageTask } from './enqueueStorageTask';
-import { commitNoteBuckets } from './notesSlice';
+import { commitNoteBuckets, removeOrphanedNotes } from './notesSlice';
 
 export interface ImportReport {
     addedCount: number;
@@ -18,17 +18,17 @@ export interface ImportReport {
     invalidRows: InvalidRow[];
 }
 
-export function createBackupText(): AppThunk<Promise<string>> {
+export function createBackupChunks(): AppThunk<Promise<Iterable<string>>> {
     return enqueueStorageTask(async (_dispatch, getState) => {
         const { charts, notes } = getState();
         return serializeBackup(listRecords(getLoadedBuckets(charts)), listRecords(getLoadedBuckets(notes)), new Date());
     });
 }
 
-export function createRecoveryText(): AppThunk<Promise<string>> {
-    return enqueueStorageTask((_dispatch, getState, { storage }) =>
-        serializeUnreadableData(storage, getState().charts.buckets, getState().notes.buckets),
-    );
+export function createRecoveryChunks(): AppThunk<Promise<string[]>> {
+    return enqueueStorageTask(async (_dispatch, getState, { storage }) => [
+        await serializeUnreadableData(storage, getState().charts.buckets, getState().notes.buckets),
+    ]);
 }
 
 function writeImport(
@@ -47,9 +47,14 @@ function writeImport(
             writeCount += 1;
             onProgress(writeCount / (chartWrites.length + noteWrites.length));
         }
-        // Notes first: repeating an interrupted import skips the charts that were written, so those must be complete.
-        await dispatch(commitNoteBuckets(noteWrites, reportWrite));
-        await dispatch(commitChartBuckets(chartWrites, reportWrite));
+        try {
+            // Notes first: a repeated import skips the charts that were written, so those must be complete.
+            await dispatch(commitNoteBuckets(noteWrites, reportWrite));
+            await dispatch(commitChartBuckets(chartWrites, reportWrite));
+        } catch (error) {
+            await dispatch(removeOrphanedNotes());
+            throw error;
+        }
 
         return {
             addedCount: newProfiles.length,

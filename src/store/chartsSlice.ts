@@ -9,7 +9,7 @@ import { type ChartProfile, chartProfileSchema } from '@/types/chartProfile';
 import type { AppThunk } from './appStore';
 import { createBucketSlice, getLoadedBuckets } from './createBucketSlice';
 import { enqueueStorageTask } from './enqueueStorageTask';
-import { commitNoteBuckets, loadNoteBuckets } from './notesSlice';
+import { loadNoteBuckets, removeNotes, removeOrphanedNotes } from './notesSlice';
 
 const { slice, loadBuckets, commitBuckets } = createBucketSlice('charts', CHART_BUCKETS, getChartIndex);
 
@@ -20,6 +20,7 @@ export function loadCharts(): AppThunk<Promise<void>> {
     return enqueueStorageTask(async (dispatch) => {
         await dispatch(loadBuckets());
         await dispatch(loadNoteBuckets());
+        await dispatch(removeOrphanedNotes());
     });
 }
 
@@ -53,14 +54,15 @@ export function setChartLabels(id: string, labels: ChartLabels): AppThunk<Promis
     });
 }
 
-/** Deletes the notes first, so that an interrupted delete leaves no note without its chart. */
+/** Deletes the chart before its notes, so that a rejection means that nothing was deleted. */
 export function deleteChart(id: string): AppThunk<Promise<void>> {
     return enqueueStorageTask(async (dispatch, getState) => {
         const chartBuckets = getLoadedBuckets(getState().charts);
         const noteBuckets = getLoadedBuckets(getState().notes);
         const noteIds = listChartNotes(noteBuckets, id).map((note) => note.id);
-        await dispatch(commitNoteBuckets(planRemoval(noteBuckets, noteIds)));
         await dispatch(commitBuckets(planRemoval(chartBuckets, [id])));
+        // After a failed write, `removeOrphanedNotes` tries again at the next start.
+        await dispatch(removeNotes(noteIds)).catch(() => {});
     });
 }
 

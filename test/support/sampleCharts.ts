@@ -1,3 +1,4 @@
+import { serializeBackup } from '@/services/backup/serializeBackup';
 import { CHART_BUCKETS, NOTE_BUCKETS } from '@/services/library/bucketFormats';
 import { planAppend } from '@/services/storage/bucketList';
 import { type BucketFormat, getBucketKey, type StoredRecord, serializeBucket } from '@/services/storage/buckets';
@@ -105,4 +106,9 @@ function toBucketEntries(format: BucketFormat<StoredRecord>, records: StoredReco
 /** The storage keys and values of a device that has saved `profiles` and `notes`, in that order. */
 export function toStorageItems(profiles: ChartProfile[], notes: ChartNote[] = []): Record<string, string> {
     return Object.fromEntries([...toBucketEntries(CHART_BUCKETS, profiles), ...toBucketEntries(NOTE_BUCKETS, notes)]);
+}
+
+/** The text of an export of `profiles` and `notes`. */
+export function createFileText(profiles: ChartProfile[], notes: ChartNote[] = []): string {
+    return [...serializeBackup(profiles, notes, new Date(0))].join('');
 }

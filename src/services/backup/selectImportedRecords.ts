@@ -2,12 +2,12 @@ import type { ChartNote } from '@/types/chartNote';
 import type { ChartProfile } from '@/types/chartProfile';
 import { estimateNoteBytes, LibraryFullError, MAX_CHART_COUNT, MAX_TOTAL_NOTE_BYTES } from '../library/limits';
 import { sumNoteBytes } from '../library/noteIndex';
-import { type BucketList, countRecords, hasUnreadableData } from '../storage/bucketList';
+import { type BucketList, collectIds, countRecords, hasUnreadableData } from '../storage/bucketList';
 import type { StoredRecord } from '../storage/buckets';
 
 /** The `candidates` whose ids are neither stored nor used by an earlier candidate. */
 function selectNewRecords<Item extends StoredRecord>(buckets: BucketList<Item>, candidates: Item[]): Item[] {
-    const seenIds = new Set(buckets.flatMap((bucket) => [...bucket.records.keys()]));
+    const seenIds = collectIds(buckets);
     return candidates.filter(({ id }) => {
         const isNew = !seenIds.has(id);
         seenIds.add(id);

@@ -1,7 +1,8 @@
 import type { ChartNote } from '@/types/chartNote';
 import type { ChartProfile } from '@/types/chartProfile';
 import { CHART_BUCKETS, NOTE_BUCKETS } from '../library/bucketFormats';
-import { type BucketList, hasUnreadableData, listRecords } from '../storage/bucketList';
+import { listOrphanedNotes } from '../library/noteIndex';
+import { type BucketList, hasUnreadableData } from '../storage/bucketList';
 import { getBucketKey } from '../storage/buckets';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 
@@ -19,7 +20,6 @@ export async function serializeUnreadableData(
     for (const key of keys) {
         buckets[key] = await storage.getItem(key).catch(() => null);
     }
-    const chartIds = new Set(listRecords(chartBuckets).map((profile) => profile.id));
-    const notesWithoutChart = listRecords(noteBuckets).filter((note) => !chartIds.has(note.chartId));
+    const notesWithoutChart = listOrphanedNotes(noteBuckets, chartBuckets);
     return JSON.stringify({ format: 'gidung-recovery', version: 1, buckets, notesWithoutChart }, null, 2);
 }

@@ -2,18 +2,23 @@
 
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { formatDate } from '@/content/dateFormat';
-import { createSearchText, type SearchText } from '@/content/searchText';
-import { computePillars, type Pillar, toSolarDate } from '@/engine';
+import { createSearchText, joinSearchTexts, type SearchText } from '@/content/searchText';
+import { computePillars, formatPillarHanja, type Pillar, toSolarDate } from '@/engine';
 import type { ChartProfile } from '@/types/chartProfile';
 import type { BucketList } from '../storage/bucketList';
 import type { Bucket } from '../storage/buckets';
 
-export interface ChartEntry {
-    profile: ChartProfile;
-    dayPillar: Pillar;
+/** What a query is matched against: the texts of one chart, or the joined texts of a bucket. */
+export interface SearchFields {
     name: SearchText;
     /** The birth date as entered and as a solar date, each as `1990-05-15`, `1990-5-15` and `19900515`. */
     dateText: string;
+    dayPillarHanja: string;
+}
+
+export interface ChartEntry extends SearchFields {
+    profile: ChartProfile;
+    dayPillar: Pillar;
     sortKeys: { name: string; birth: number };
 }
 
@@ -38,10 +43,19 @@ const getChartEntry = weakMapMemoize((profile: ChartProfile): ChartEntry => {
         dayPillar: pillars.day,
         name,
         dateText: dates.map(listDateForms).join(' '),
+        dayPillarHanja: formatPillarHanja(pillars.day),
         // Padding sorts "Case 2" before "Case 10".
         sortKeys: { name: name.words.replace(/\d+/g, (digits) => digits.padStart(8, '0')), birth: birthInstant },
     };
 });
+
+function joinSearchFields(entries: ChartEntry[]): SearchFields {
+    return {
+        name: joinSearchTexts(entries.map((entry) => entry.name)),
+        dateText: entries.map((entry) => entry.dateText).join(' '),
+        dayPillarHanja: entries.map((entry) => entry.dayPillarHanja).join(' '),
+    };
+}
 
 export const getChartIndex = weakMapMemoize((bucket: Bucket<ChartProfile>) => {
     const profiles = [...bucket.records.values()].reverse();
@@ -50,6 +64,7 @@ export const getChartIndex = weakMapMemoize((bucket: Bucket<ChartProfile>) => {
         [...recent].sort((first, second) => compareKeys(first.sortKeys[key], second.sortKeys[key]));
     return {
         entries: { recent, name: sortBy('name'), birth: sortBy('birth') },
+        searchFields: joinSearchFields(recent),
         groups: [...new Set(profiles.flatMap((profile) => profile.group ?? []))],
         hasFavourite: profiles.some((profile) => profile.favourite),
     };

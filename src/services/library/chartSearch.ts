@@ -1,14 +1,17 @@
 import { createSearchText } from '@/content/searchText';
 import type { ChartNote } from '@/types/chartNote';
 import type { ChartProfile } from '@/types/chartProfile';
-import type { BucketList } from '../storage/bucketList';
+import { type BucketList, hasAnyRecord } from '../storage/bucketList';
+import type { Bucket } from '../storage/buckets';
 import { type ChartEntry, getChartIndex } from './chartIndex';
-import { getNoteEntriesByChart } from './noteIndex';
-import { createSearchTerm, type SearchTerm, splitSearchTerms } from './searchTerms';
+import { listChartNotes, searchNotes } from './noteIndex';
+import { createSearchTerm, splitSearchTerms } from './searchTerms';
 
 const EXCERPT_LEAD_LENGTH = 10;
 
 interface ChartSearch {
+    /** The chart buckets that may hold a match. No other does. */
+    candidateBuckets: BucketList<ChartProfile>;
     isMatch: (entry: ChartEntry) => boolean;
     /** The matching part of a note, when a term matches nothing else of the chart. */
     getNoteExcerpt: (entry: ChartEntry) => string | undefined;
@@ -25,9 +28,7 @@ function createExcerpt(text: string, lowerCaseQuery: string): string {
 
 function isPartOfSavedName(query: string, buckets: BucketList<ChartProfile>): boolean {
     const { words } = createSearchText(query);
-    return buckets.some((bucket) =>
-        getChartIndex(bucket).entries.recent.some(({ name }) => name.words.includes(words)),
-    );
+    return buckets.some((bucket) => getChartIndex(bucket).searchFields.name.words.includes(words));
 }
 
 /** A chart matches when each term of `query` is in its name, birth date, day pillar or notes. */
@@ -36,23 +37,35 @@ export function createChartSearch(
     chartBuckets: BucketList<ChartProfile>,
     noteBuckets: BucketList<ChartNote>,
 ): ChartSearch {
-    const lowerCaseQuery = query.normalize('NFC').trim().toLowerCase();
+    const lowerCaseQuery = query.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
     const separateTerms = splitSearchTerms(lowerCaseQuery);
     // A name stays one term: split, "Case 2" would also list every case with a 2 in its birth date.
     const isName = separateTerms.length > 1 && isPartOfSavedName(query, chartBuckets);
-    const terms = isName ? [createSearchTerm(lowerCaseQuery)] : separateTerms;
+    const terms = (isName ? [createSearchTerm(lowerCaseQuery)] : separateTerms).map((term) => ({
+        ...term,
+        noteMatchIds: searchNotes(noteBuckets, term.lowerCaseText),
+    }));
 
-    function findNote({ profile }: ChartEntry, term: SearchTerm): ChartNote | undefined {
-        const noteEntries = getNoteEntriesByChart(noteBuckets).get(profile.id);
-        return noteEntries?.find(({ lowerCaseText }) => lowerCaseText.includes(term.lowerCaseText))?.note;
+    function hasEveryTerm(bucket: Bucket<ChartProfile>): boolean {
+        const { searchFields } = getChartIndex(bucket);
+        return terms.every((term) => term.isProfileMatch(searchFields) || hasAnyRecord(bucket, term.noteMatchIds));
+    }
+
+    function getNoteExcerpt(entry: ChartEntry): string | undefined {
+        const noteQuery = terms.find((term) => !term.isProfileMatch(entry))?.lowerCaseText;
+        if (noteQuery === undefined) {
+            return undefined;
+        }
+        const note = listChartNotes(noteBuckets, entry.profile.id).find(({ text }) =>
+            text.toLowerCase().includes(noteQuery),
+        );
+        return note && createExcerpt(note.text, noteQuery);
     }
 
     return {
-        isMatch: (entry) => terms.every((term) => term.isProfileMatch(entry) || findNote(entry, term) !== undefined),
-        getNoteExcerpt(entry) {
-            const noteTerm = terms.find((term) => !term.isProfileMatch(entry));
-            const note = noteTerm && findNote(entry, noteTerm);
-            return noteTerm && note && createExcerpt(note.text, noteTerm.lowerCaseText);
-        },
+        candidateBuckets: chartBuckets.filter(hasEveryTerm),
+        isMatch: (entry) =>
+            terms.every((term) => term.noteMatchIds.has(entry.profile.id) || term.isProfileMatch(entry)),
+        getNoteExcerpt,
     };
 }

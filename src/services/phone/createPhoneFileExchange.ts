@@ -15,10 +15,23 @@ function deleteExports(): void {
     }
 }
 
-async function shareJsonFile(fileName: string, text: string): Promise<void> {
+/** Uses a handle because, on iOS, `File.write` with `append` raises an Objective-C exception when the disk is full. */
+function writeChunks(file: File, chunks: Iterable<string>): void {
+    const encoder = new TextEncoder();
+    const handle = file.open();
+    try {
+        for (const chunk of chunks) {
+            handle.writeBytes(encoder.encode(chunk));
+        }
+    } finally {
+        handle.close();
+    }
+}
+
+async function shareJsonFile(fileName: string, chunks: Iterable<string>): Promise<void> {
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);
     file.create({ intermediates: true, overwrite: true });
-    file.write(text);
+    writeChunks(file, chunks);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
     // On Android the receiving app may read the file after the share sheet has closed.
     if (Platform.OS === 'ios') {

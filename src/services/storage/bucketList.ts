@@ -8,6 +8,23 @@ export function findRecord<Item extends StoredRecord>(buckets: BucketList<Item>,
     return buckets.find((bucket) => bucket.records.has(id))?.records.get(id);
 }
 
+/** Iterates over the smaller of `bucket` and `ids`. */
+export function hasAnyRecord({ records }: Bucket<StoredRecord>, ids: ReadonlySet<string>): boolean {
+    const [smaller, larger] = ids.size < records.size ? [ids, records] : [records, ids];
+    for (const id of smaller.keys()) {
+        if (larger.has(id)) {
+            return true;
+        }
+    }
+    return false;
+}
+
+export function collectIds(buckets: BucketList<StoredRecord>): Set<string> {
+    const ids = new Set<string>();
+    buckets.forEach((bucket) => bucket.records.forEach((record) => ids.add(record.id)));
+    return ids;
+}
+
 export function countRecords(buckets: BucketList<StoredRecord>): number {
     return buckets.reduce((count, bucket) => count + bucket.records.size, 0);
 }
@@ -51,19 +68,16 @@ export function planUpsert<Item extends StoredRecord>(
         : planAppend(buckets, [record], capacity);
 }
 
-function omitRecords<Item extends StoredRecord>(bucket: Bucket<Item>, ids: readonly string[]): Bucket<Item> {
-    const records = new Map(bucket.records);
-    ids.forEach((id) => records.delete(id));
-    return { ...bucket, records };
+function omitRecords<Item extends StoredRecord>(bucket: Bucket<Item>, ids: ReadonlySet<string>): Bucket<Item> {
+    return { ...bucket, records: new Map([...bucket.records].filter(([id]) => !ids.has(id))) };
 }
 
 export function planRemoval<Item extends StoredRecord>(
     buckets: BucketList<Item>,
     ids: readonly string[],
 ): Bucket<Item>[] {
-    return buckets
-        .filter((bucket) => ids.some((id) => bucket.records.has(id)))
-        .map((bucket) => omitRecords(bucket, ids));
+    const idSet = new Set(ids);
+    return buckets.filter((bucket) => hasAnyRecord(bucket, idSet)).map((bucket) => omitRecords(bucket, idSet));
 }
 
 /**
@@ -80,7 +94,7 @@ export function omitOutdatedCopies<Item extends StoredRecord>(buckets: BucketLis
     }
     return buckets.map((bucket) => {
         const outdatedIds = [...bucket.records.keys()].filter((id) => bucket.records.get(id) !== latestById.get(id));
-        return outdatedIds.length > 0 ? omitRecords(bucket, outdatedIds) : bucket;
+        return outdatedIds.length > 0 ? omitRecords(bucket, new Set(outdatedIds)) : bucket;
     });
 }
 

@@ -1,12 +1,18 @@
-import { serializeBackup } from '@/services/backup/serializeBackup';
 import { estimateNoteBytes, MAX_CHART_COUNT, MAX_FILE_BYTES, MAX_TOTAL_NOTE_BYTES } from '@/services/library/limits';
-import { createBackupText } from '@/store/backupThunks';
+import { createBackupChunks } from '@/store/backupThunks';
 import { saveChart } from '@/store/chartsSlice';
 import { saveNote } from '@/store/notesSlice';
 import { NOTE_LENGTH } from '@/types/chartNote';
 import { GROUP_LENGTH, NAME_LENGTH } from '@/types/chartProfile';
-import { createId, createNote, createProfile, generateNotes, generateProfiles } from '../../support/sampleCharts';
-import { openLibrary, openSeededLibrary } from './openLibrary';
+import {
+    createFileText,
+    createId,
+    createNote,
+    createProfile,
+    generateNotes,
+    generateProfiles,
+} from '../../support/sampleCharts';
+import { failWritesTo, openLibrary, openSeededLibrary } from './openLibrary';
 
 const largestProfile = createProfile({
     name: '😀'.repeat(NAME_LENGTH.max),
@@ -22,17 +28,13 @@ const largestProfile = createProfile({
     favourite: true,
 });
 
-function createFileText(profiles, notes = []) {
-    return serializeBackup(profiles, notes, new Date(0));
-}
-
 test('export, wipe and import give back every field of every chart and note', async () => {
     const profiles = [largestProfile, ...generateProfiles(450)];
     const notes = [createNote({ text: '"Quoted" \\ line\n\t둘째 줄' }), ...generateNotes(profiles)];
-    const text = await (await openSeededLibrary(profiles, notes)).dispatch(createBackupText());
+    const chunks = await (await openSeededLibrary(profiles, notes)).dispatch(createBackupChunks());
     const { importText, storage } = await openLibrary();
 
-    await importText(text);
+    await importText([...chunks].join(''));
 
     const restarted = await openLibrary(storage);
     expect([restarted.listProfiles(), restarted.listNotes()]).toEqual([profiles, notes]);
@@ -99,9 +101,7 @@ test.each(['charts/0', 'charts/1', 'notes/0', 'notes/3'])(
         const profiles = generateProfiles(450);
         const notes = generateNotes(profiles);
         const { storage } = await openLibrary();
-        const setItem = (key, value) =>
-            key === failingKey ? Promise.reject(new Error('disk full')) : storage.setItem(key, value);
-        const interrupted = await openLibrary({ ...storage, setItem });
+        const interrupted = await openLibrary(failWritesTo(storage, failingKey));
         await expect(interrupted.importText(createFileText(profiles, notes))).rejects.toThrow('disk full');
 
         const restarted = await openLibrary(storage);

@@ -1,13 +1,12 @@
 import { createTranslator } from '@/content/translator';
 import { describeProblem } from '@/services/backup/describeProblem';
 import { readBackupRows } from '@/services/backup/readBackupRows';
-import { serializeBackup } from '@/services/backup/serializeBackup';
 import { validateRows } from '@/services/backup/validateRows';
 import { MAX_CHART_COUNT } from '@/services/library/limits';
-import { createNote, createProfile } from '../../support/sampleCharts';
+import { createFileText, createNote, createProfile } from '../../support/sampleCharts';
 
 const profile = createProfile({ name: '예시 A' });
-const exportText = serializeBackup([profile], [createNote({ text: 'A "quoted" ]} note' })], new Date(0));
+const exportText = createFileText([profile], [createNote({ text: 'A "quoted" ]} note' })]);
 
 function parseFile(content) {
     return validateRows(readBackupRows(Buffer.from(content)), () => {});

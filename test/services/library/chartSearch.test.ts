@@ -2,7 +2,7 @@ import { computePillars } from '@/engine';
 import { createChartSearch } from '@/services/library/chartSearch';
 import { queryCharts } from '@/services/library/queryCharts';
 import { planAppend } from '@/services/storage/bucketList';
-import { createId, createNote, createProfile, generateProfiles } from '../../support/sampleCharts';
+import { createId, createNote, createProfile, generateNotes, generateProfiles } from '../../support/sampleCharts';
 
 function toBuckets(records) {
     return planAppend([], records, 7).reverse();
@@ -10,6 +10,11 @@ function toBuckets(records) {
 
 function listSortedProfiles(profiles, query) {
     return queryCharts(toBuckets(profiles), { isMatch: () => true, limit: 50, ...query }).map((entry) => entry.profile);
+}
+
+function searchProfiles(query, profiles, notes) {
+    const { candidateBuckets, isMatch } = createChartSearch(query, toBuckets(profiles), toBuckets(notes));
+    return queryCharts(candidateBuckets, { isMatch, sort: 'recent', limit: 1000 }).map((entry) => entry.profile);
 }
 
 describe('search', () => {
@@ -50,11 +55,7 @@ describe('search', () => {
         ['example 丁巳', ['Example B']],
         ['abroad class', ['Example C']],
     ])('%j finds %j', (query, expectedNames) => {
-        const { isMatch } = createChartSearch(query, toBuckets(profiles), toBuckets(notes));
-
-        expect(listSortedProfiles(profiles, { isMatch, sort: 'recent' }).map(({ name }) => name)).toEqual(
-            expectedNames,
-        );
+        expect(searchProfiles(query, profiles, notes).map(({ name }) => name)).toEqual(expectedNames);
     });
 
     test('a match in a note is shown as a one-line excerpt that starts with a whole word', () => {
@@ -62,6 +63,46 @@ describe('search', () => {
         const [entry] = queryCharts(toBuckets(profiles), { isMatch, sort: 'recent', limit: 1 });
 
         expect(getNoteExcerpt(entry)).toBe('…about a Move abroad');
+    });
+});
+
+describe('search over many buckets', () => {
+    const profiles = generateProfiles(300);
+    const notes = generateNotes(profiles);
+
+    test.each(['황', '1977', '대운이', 'class.', '황 상담'])('%j finds the same charts as a full scan', (query) => {
+        const expected = profiles.filter(({ name, birthDate }, index) =>
+            query.split(' ').every((word) => `${name} ${birthDate} ${notes[index].text}`.includes(word)),
+        );
+
+        expect(expected).not.toEqual([]);
+        expect(searchProfiles(query, profiles, [...notes].reverse())).toEqual(expected.reverse());
+    });
+
+    test('only the bucket with the matching note is a candidate', () => {
+        const note = createNote({ chartId: profiles[0].id, text: 'Moved abroad' });
+
+        const { candidateBuckets } = createChartSearch('abroad', toBuckets(profiles), toBuckets([...notes, note]));
+
+        expect(candidateBuckets.map(({ index }) => index)).toEqual([0]);
+    });
+
+    test('a word does not match across two notes', () => {
+        const adjacentNotes = [
+            { ...notes[0], text: 'ab' },
+            { ...notes[1], text: 'road' },
+        ];
+
+        expect(searchProfiles('abroad', profiles, adjacentNotes)).toEqual([]);
+    });
+
+    test('a note that is longer in lower case does not shift a match to the next note', () => {
+        const adjacentNotes = [
+            { ...notes[0], text: 'İZMİR İLİ q' },
+            { ...notes[1], text: 'Second visit' },
+        ];
+
+        expect(searchProfiles('q', profiles, adjacentNotes)).toEqual([profiles[0]]);
     });
 });
 

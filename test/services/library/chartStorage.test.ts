@@ -1,5 +1,5 @@
 import { CHART_BUCKETS, NOTE_BUCKETS } from '@/services/library/bucketFormats';
-import { createRecoveryText } from '@/store/backupThunks';
+import { createRecoveryChunks } from '@/store/backupThunks';
 import { deleteChart, findDuplicateChart, saveChart, setChartLabels } from '@/store/chartsSlice';
 import { NOTE_LENGTH } from '@/types/chartNote';
 import { createMemoryStorage } from '../../support/createMemoryStorage';
@@ -145,7 +145,9 @@ describe('unreadable data', () => {
     test('the recovery file holds the stored text and the notes of the unreadable charts', async () => {
         const { dispatch } = await openSeededLibrary([], [createNote()], { 'charts/0': '{"vers' });
 
-        expect(JSON.parse(await dispatch(createRecoveryText()))).toMatchObject({
+        const chunks = await dispatch(createRecoveryChunks());
+
+        expect(JSON.parse(chunks.join(''))).toMatchObject({
             buckets: { 'charts/0': '{"vers' },
             notesWithoutChart: [createNote()],
         });

@@ -4,11 +4,11 @@ import ListRow from '@/components/ui/ListRow/ListRow';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFileExport } from '@/hooks/useFileExport';
 import { countRecords, hasUnreadableData } from '@/services/storage/bucketList';
-import { createBackupText } from '@/store/backupThunks';
+import { createBackupChunks } from '@/store/backupThunks';
 
 export default function ExportRow() {
     const { t } = useTranslation('backup');
-    const { exportFile, isPreparing } = useFileExport('gidung-charts', createBackupText);
+    const { exportFile, isPreparing } = useFileExport('gidung-charts', createBackupChunks);
     const isEmpty = useAppSelector(({ charts }) => charts.status === 'loaded' && countRecords(charts.buckets) === 0);
     const isIncomplete = useAppSelector(
         ({ charts, notes }) => charts.buckets.some(hasUnreadableData) || notes.buckets.some(hasUnreadableData),

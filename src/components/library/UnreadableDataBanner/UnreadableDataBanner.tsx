@@ -9,7 +9,7 @@ import SheetBody from '@/components/ui/SheetBody/SheetBody';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useFileExport } from '@/hooks/useFileExport';
 import { hasUnreadableData } from '@/services/storage/bucketList';
-import { createRecoveryText } from '@/store/backupThunks';
+import { createRecoveryChunks } from '@/store/backupThunks';
 import { loadCharts } from '@/store/chartsSlice';
 import { styles } from './UnreadableDataBanner.styles';
 
@@ -19,7 +19,7 @@ export default function UnreadableDataBanner() {
     const dispatch = useAppDispatch();
     const charts = useAppSelector((state) => state.charts);
     const notes = useAppSelector((state) => state.notes);
-    const { exportFile } = useFileExport('gidung-recovery', createRecoveryText);
+    const { exportFile } = useFileExport('gidung-recovery', createRecoveryChunks);
     const [sheetState, setSheetState] = useState<'open' | 'dismissed' | 'retryChosen' | 'exportChosen'>('dismissed');
 
     const damagedBuckets = [...charts.buckets, ...notes.buckets].filter(hasUnreadableData);
