@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import BelowFold from '@/components/drawing/BelowFold/BelowFold';
+import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import Field from '@/components/ui/Field/Field';
 import Icon from '@/components/ui/Icon/Icon';
 import ListRow from '@/components/ui/ListRow/ListRow';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import BelowFold from '@/components/drawing/BelowFold/BelowFold';
+import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import SearchField from '@/components/ui/SearchField/SearchField';
 import Touchable from '@/components/ui/Touchable/Touchable';
 import type { ChartCriteria } from '@/hooks/useChartResults';
