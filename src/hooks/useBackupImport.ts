@@ -53,5 +53,5 @@ export function useBackupImport() {
         pickAndImport().then(setState, (error) => setState({ status: 'failed', errorCode: getErrorCode(error) }));
     }
 
-    return { state, startImport };
+    return { state, startImport, dismissReport: () => setState({ status: 'idle' }) };
 }

@@ -22,7 +22,7 @@ test('an import reports added, skipped and invalid charts, with the reason', asy
 
     await importCharts(page, JSON.stringify(rows));
 
-    await expect(page.getByRole('dialog').getByRole('group')).toHaveText(['1Added', '1Skipped', '1Invalid']);
+    await expect(page.getByRole('group')).toHaveText(['1Added', '1Skipped', '1Invalid']);
     await expect(page.getByText('birthDate: month 2 of 1990 has only 28 days')).toBeVisible();
 });
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Spacing } from '@/Theme';
+import { Colors, Spacing } from '@/Theme';
 
 export const styles = StyleSheet.create({
-    card: { gap: Spacing.tight },
+    card: { gap: Spacing.tight, backgroundColor: Colors.bar },
 });
