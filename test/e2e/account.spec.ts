@@ -4,6 +4,7 @@ import { createProfile } from '../support/sampleCharts';
 import { createMember, createPost, generateName, runSql, SERVER_URL } from './support/communityApi';
 import { clickButton, confirmDialog, enterEmailCode, getField, signIn } from './support/communityPage';
 import { seedCharts } from './support/seedCharts';
+import { selectTab } from './support/selectTab';
 
 /** Signs up, accepts the offer of a passkey and ends on the Account screen. Returns the nickname. */
 async function signUpWithPasskey(page: Page): Promise<string> {
@@ -100,7 +101,7 @@ test('deleting the account erases the member and their posts, and keeps the char
     const post = await createPost(member);
     await seedCharts(page, [createProfile({ name: '예시 A' })]);
     await signIn(page, member);
-    await page.getByRole('tab', { name: 'Settings' }).click();
+    await selectTab(page, 'Settings');
     await page.getByRole('link', { name: 'Account' }).click();
 
     await clickButton(page, 'Delete account');

@@ -1,6 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { createProfile } from '../support/sampleCharts';
 import { seedCharts } from './support/seedCharts';
+import { selectTab } from './support/selectTab';
 
 const PROFILE = createProfile();
 
@@ -73,7 +74,7 @@ test("Chart's monthly row opens its month each time it is tapped", async ({ page
     await page.getByRole('button', { name: 'Next month' }).click();
     await expect(getMonthTitle(page)).toContainText('June 2027');
 
-    await page.getByRole('tab', { name: 'Chart', exact: true }).click();
+    await selectTab(page, 'Chart');
     await monthlyLuck.click();
 
     await expect(getMonthTitle(page)).toContainText('May 2027');

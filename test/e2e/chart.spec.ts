@@ -3,6 +3,7 @@ import stars from '@assets/data/glossary/star.json';
 import { createProfile } from '../support/sampleCharts';
 import { expectNoSeriousViolations } from './support/accessibility';
 import { seedCharts } from './support/seedCharts';
+import { selectTab } from './support/selectTab';
 
 const CHART_URL = `/chart/${createProfile().id}`;
 /** 丙寅 丙申 癸巳 癸亥: every pair of branches is in a relation. */
@@ -18,7 +19,7 @@ async function openChart(page: Page, overrides = {}) {
 async function chooseSetting(page: Page, name: string) {
     await page.goto('/settings');
     await page.getByRole('radio', { name }).click();
-    await page.getByRole('tab', { name: 'Charts' }).click();
+    await selectTab(page, 'Charts');
     await page.getByText('Example A').click();
 }
 

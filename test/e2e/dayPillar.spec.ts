@@ -1,13 +1,14 @@
 import { expect, test } from '@playwright/test';
 import { createProfile } from '../support/sampleCharts';
 import { seedCharts } from './support/seedCharts';
+import { selectTab } from './support/selectTab';
 
 test.describe('the Day Pillar tab of 庚午 辛巳 庚辰 癸未', () => {
     test.beforeEach(async ({ page }) => {
         const profile = createProfile();
         await seedCharts(page, [profile]);
         await page.goto(`/chart/${profile.id}`);
-        await page.getByRole('tab', { name: 'Day Pillar' }).click();
+        await selectTab(page, 'Day Pillar');
     });
 
     test('names the pillar that holds the Heavenly Noble and opens its working', async ({ page }) => {

@@ -2,13 +2,14 @@ import { expect, type Page, test } from '@playwright/test';
 import { getPolarPoint } from '@/components/drawing/geometry';
 import { createProfile } from '../support/sampleCharts';
 import { seedCharts } from './support/seedCharts';
+import { selectTab } from './support/selectTab';
 
 async function openTab(page: Page, tabName: string, overrides = {}) {
     const profile = createProfile(overrides);
     await page.clock.setSystemTime('2026-06-15T12:00:00+09:00');
     await seedCharts(page, [profile]);
     await page.goto(`/chart/${profile.id}`);
-    await page.getByRole('tab', { name: tabName }).click();
+    await selectTab(page, tabName);
 }
 
 test.describe('Analysis', () => {
@@ -65,29 +66,29 @@ test.describe('Graphs', () => {
     test('a period selected in Graphs is selected in Chart', async ({ page }) => {
         await page.getByRole('radio', { name: 'From age 47' }).click();
 
-        await page.getByRole('tab', { name: 'Chart', exact: true }).click();
+        await selectTab(page, 'Chart');
 
         await expect(page.getByRole('radio', { name: 'From age 47, 2037' })).toBeChecked();
     });
 
     test('an edit made from another tab redraws the graphs', async ({ page }) => {
         await page.getByTestId('yearly-graph').waitFor();
-        await page.getByRole('tab', { name: 'Analysis' }).click();
+        await selectTab(page, 'Analysis');
         await page.getByRole('button', { name: 'Edit' }).click();
         await page.getByRole('radio', { name: 'Female' }).click();
         await page.getByRole('button', { name: 'Save', exact: true }).click();
 
-        await page.getByRole('tab', { name: 'Graphs' }).click();
+        await selectTab(page, 'Graphs');
 
         // Backward from 입하 on 6 May: 9.5 days give a start age of 3.
         await expect(page.getByTestId('yearly-graph')).toContainText('2023–2032');
     });
 
     test('a period selected in Chart sets the years of the yearly graph', async ({ page }) => {
-        await page.getByRole('tab', { name: 'Chart', exact: true }).click();
+        await selectTab(page, 'Chart');
         await page.getByRole('radio', { name: 'From age 17, 2007' }).click();
 
-        await page.getByRole('tab', { name: 'Graphs' }).click();
+        await selectTab(page, 'Graphs');
 
         await expect(page.getByTestId('yearly-graph')).toContainText('2007–2016');
     });

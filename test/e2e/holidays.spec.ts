@@ -1,6 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { createProfile } from '../support/sampleCharts';
 import { seedCharts } from './support/seedCharts';
+import { selectTab } from './support/selectTab';
 
 const HOLIDAYS_URL = '**/holidays?*';
 const START_TIME = Date.parse('2024-05-10T12:00+09:00');
@@ -31,7 +32,7 @@ test('acceptance 8: offline and with nothing cached, the grid has day pillars an
     await page.getByRole('tab', { name: 'Calendar' }).waitFor();
     await context.setOffline(true);
 
-    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await selectTab(page, 'Calendar');
     await waitUntilStored(page, FAILURE_KEY);
 
     await expect(page.getByRole('radiogroup', { name: 'Days of the month' }).getByRole('radio')).toHaveCount(31);
@@ -79,7 +80,7 @@ test('the holiday country in Settings decides which days are marked', async ({ p
     await page.getByRole('button', { name: /Holiday country/ }).click();
     await page.getByRole('radio', { name: 'United States' }).click();
 
-    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await selectTab(page, 'Calendar');
 
     await expect(page.getByRole('radio', { name: /^Monday 27 May.*Memorial Day$/ })).toBeVisible();
     await expect(getChildrensDay(page)).not.toContainText('Holiday');
