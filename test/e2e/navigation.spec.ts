@@ -2,7 +2,6 @@ import { expect, test } from '@playwright/test';
 import { createProfile } from '../support/sampleCharts';
 import { seedCharts } from './support/seedCharts';
 
-// The list stays pressable while the chart renders in the background.
 test('a double tap on a row opens its chart once', async ({ page }) => {
     await seedCharts(page, [createProfile()]);
     await page.goto('/');

@@ -1,5 +1,6 @@
 import type { NavigationState } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue } from 'react';
+import TouchBlocker from '../TouchBlocker/TouchBlocker';
 
 interface DeferredNavigatorProps {
     state: NavigationState;
@@ -17,5 +18,11 @@ export default function DeferredNavigator({ state, children }: DeferredNavigator
     // A pop is not deferred: after a back gesture, the native stack has already removed the previous screen.
     const isPending = previousKey !== focusedKey && state.routes.some(({ key }) => key === previousKey);
 
-    return isPending ? previousChildren : children;
+    return (
+        <>
+            {isPending ? previousChildren : children}
+            {/* A tap on the outgoing screen would open another screen or a sheet over the incoming one. */}
+            {isPending && state.type === 'stack' && <TouchBlocker />}
+        </>
+    );
 }
