@@ -14,10 +14,13 @@ export const conceptSlice = createSlice({
     initialState,
     reducers: {
         /** Opens the sheet, or navigates within it when it is already open. */
-        openConcept: (state, action: PayloadAction<Concept>) => ({
-            isOpen: true,
-            history: state.isOpen ? [...state.history, action.payload] : [action.payload],
-        }),
+        openConcept(state, { payload: concept }: PayloadAction<Concept>) {
+            // A double tap on a term dispatches it twice before the sheet has mounted.
+            if (state.isOpen && JSON.stringify(state.history.at(-1)) === JSON.stringify(concept)) {
+                return state;
+            }
+            return { isOpen: true, history: state.isOpen ? [...state.history, concept] : [concept] };
+        },
         showPreviousConcept(state) {
             state.history.pop();
         },

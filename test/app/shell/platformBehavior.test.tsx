@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from 'expo-router/testing-library';
+import { act, fireEvent, render, screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo, BackHandler, Keyboard, Modal, StyleSheet } from 'react-native';
 import AppText from '@/components/ui/AppText/AppText';
 import Banner from '@/components/ui/Banner/Banner';
@@ -84,6 +84,38 @@ test('opening a sheet dismisses the keyboard', async () => {
     await openConceptSheet();
 
     expect(Keyboard.dismiss).toHaveBeenCalled();
+});
+
+describe("a sheet's backdrop", () => {
+    test('closes the open sheet', async () => {
+        await openConceptSheet();
+
+        fireEvent.press(screen.getByLabelText('Dismiss'));
+        await finishAnimations();
+
+        expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+    });
+
+    test('ignores a press during the opening animation', async () => {
+        await renderApp('/new');
+        fireEvent.press(screen.getByTestId('term:time.leapMonth'));
+
+        fireEvent.press(screen.getByLabelText('Dismiss'));
+        await finishAnimations();
+
+        expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+    });
+});
+
+test('a double tap on a term adds no step to the history of its sheet', async () => {
+    await renderApp('/new');
+    const term = screen.getByTestId('term:time.leapMonth');
+
+    fireEvent.press(term);
+    fireEvent.press(term);
+    await finishAnimations();
+
+    expect(within(screen.UNSAFE_getByType(Modal)).queryByLabelText('Back')).toBeNull();
 });
 
 test('text that shrinks to fit has no fixed line height', () => {

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import Modal, { type ModalProps } from 'react-native-modal';
@@ -18,16 +18,39 @@ interface OverlayProps extends Partial<Omit<ModalProps, 'onModalHide'>> {
 function MountedOverlay({ label, onClose, onHidden, children, ...modalProps }: OverlayProps) {
     const { t } = useTranslation();
     const frame = useSafeAreaFrame();
+    const isOpening = useRef(false);
     // `onModalHide` fires before iOS has dismissed the view controller; `onDismiss` exists only on iOS.
     const hiddenHandlers = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
+
+    function handleWillShow() {
+        isOpening.current = true;
+        Keyboard.dismiss();
+    }
+
+    function handleShow() {
+        isOpening.current = false;
+    }
+
+    function handleBackdropPress() {
+        // The second tap of a double tap lands on the backdrop during the opening animation.
+        if (!isOpening.current) {
+            onClose();
+        }
+    }
 
     return (
         <Modal
             aria-label={label}
             onBackButtonPress={onClose}
-            onModalWillShow={() => Keyboard.dismiss()}
+            onModalWillShow={handleWillShow}
+            onModalShow={handleShow}
             customBackdrop={
-                <Pressable role="button" aria-label={t('dismiss')} onPress={onClose} style={styles.backdrop} />
+                <Pressable
+                    role="button"
+                    aria-label={t('dismiss')}
+                    onPress={handleBackdropPress}
+                    style={styles.backdrop}
+                />
             }
             deviceWidth={frame.width}
             deviceHeight={frame.height}
