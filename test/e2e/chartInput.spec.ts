@@ -44,6 +44,8 @@ async function openEditForm(page: Page) {
     await page.goto('/');
     await page.getByText('Example A').click();
     await clickButton(page, 'Edit');
+    // The chart, which has its own Back button, stays visible until the form has rendered.
+    await expect(page.getByRole('heading', { name: 'Edit Chart' })).toBeVisible();
 }
 
 test('acceptance 2: a birth before the Start of Spring takes the previous year', async ({ page }) => {

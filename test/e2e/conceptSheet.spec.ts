@@ -71,9 +71,11 @@ test('swiping up on a body that overflows scrolls it', async ({ page }) => {
 test('tapping the backdrop closes the sheet', async ({ page }) => {
     const sheet = await openTerm(page, 'star.cheoneul');
 
-    await page.touchscreen.tap(195, 20);
-
-    await expect(sheet).toBeHidden();
+    // The backdrop ignores taps until the opening animation has ended.
+    await expect(async () => {
+        await page.touchscreen.tap(195, 20);
+        await expect(sheet).toBeHidden({ timeout: 2000 });
+    }).toPass();
 });
 
 test('going back from a related term restores the working', async ({ page }) => {
