@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 interface Question {
     title: string;
@@ -26,7 +25,6 @@ export function useConfirmation() {
     const [state, setState] = useState<ConfirmationState | null>(null);
 
     const requestConfirmation = useCallback<RequestConfirmation>((question) => {
-        Keyboard.dismiss();
         return new Promise((resolve) => setState({ question, answer: null, resolve }));
     }, []);
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import BelowFold from '@/components/ui/BelowFold/BelowFold';
 import Field from '@/components/ui/Field/Field';
 import Icon from '@/components/ui/Icon/Icon';
@@ -31,7 +31,6 @@ export default function SearchSelect<Item>({
     const { id: _id, ...selectedRow } = listProps.selectedOption;
 
     function handleOpen() {
-        Keyboard.dismiss();
         setQuery('');
         setIsOpen(true);
     }

@@ -1,5 +1,4 @@
 import { memo, startTransition, useCallback, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import ConfirmDialog from '@/components/ui/ConfirmDialog/ConfirmDialog';
 import { type ChartAction, useChartActions } from '@/hooks/useChartActions';
@@ -28,7 +27,6 @@ function ChartList({ criteria }: ChartListProps) {
     }, []);
 
     const handleOpenMenu = useCallback((profile: ChartProfile) => {
-        Keyboard.dismiss();
         // A transition renders the sheet in short tasks.
         startTransition(() => setMenuProfile(profile));
     }, []);

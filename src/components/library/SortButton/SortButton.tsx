@@ -1,6 +1,5 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import RadioList from '@/components/ui/RadioList/RadioList';
 import RoundButton from '@/components/ui/RoundButton/RoundButton';
 import Sheet from '@/components/ui/Sheet/Sheet';
@@ -15,7 +14,6 @@ function SortButton() {
     const [isOpen, setIsOpen] = useState(false);
 
     function handleOpen() {
-        Keyboard.dismiss();
         setIsOpen(true);
     }
 
