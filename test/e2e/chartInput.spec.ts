@@ -1,14 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { createProfile } from '../support/sampleCharts';
+import { clickButton, getField } from './support/communityPage';
 import { seedCharts } from './support/seedCharts';
-
-function getField(page: Page, name: string) {
-    return page.getByRole('textbox', { name });
-}
-
-function clickButton(page: Page, name: string | RegExp) {
-    return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** A `null` time turns on "Hour unknown". */
 async function fillNewChart(page: Page, date: string, time: string | null) {

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { createMember, createPost, getLatestCode } from './communityApi';
 
-export function clickButton(scope: Page | Locator, name: string): Promise<void> {
+export function clickButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
     return scope.getByRole('button', { name, exact: true }).click();
 }
 
